@@ -1,0 +1,3 @@
+/** The value of a user's input, or a user-facing message that names why it is invalid. */
+export type ParseResult<Value> =
+  { isValid: true; value: Value } | { isValid: false; message: string };

@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Seasons: undefined;
+  Analytics: { seasonId?: string } | undefined;
+  Reminders: undefined;
+  Account: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AddSeason: undefined;
+  PendingActions: undefined;
+  SeasonHome: { seasonId: string };
+  SeasonAnalytics: { seasonId: string };
+  SeasonSettings: { seasonId: string };
+  PackageEventSelector: { seasonId: string };
+  SpreadsheetImport: { seasonId: string };
+  ShareInventory: { seasonId: string };
+  EventDetail: { eventId: string };
+  /** Without `eventId`, creates a manual event. */
+  EventEditor: { seasonId: string; eventId?: string };
+  TicketEditor: { eventId: string; ticketId: string };
+  PublicSheet: { slug: string };
+  NotFound: undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+declare global {
+   
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
