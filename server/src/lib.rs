@@ -2,6 +2,7 @@
 
 pub mod error;
 pub mod events;
+pub mod inventory_sheets;
 pub mod openapi;
 pub mod profile;
 pub mod reminders;

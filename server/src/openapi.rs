@@ -2,13 +2,14 @@
 
 use utoipa::OpenApi;
 
-use crate::{events, profile, reminders, seasons, sync, tickets};
+use crate::{events, inventory_sheets, profile, reminders, seasons, sync, tickets};
 
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Homestand API"),
     components(schemas(
         events::model::EventEdit,
+        inventory_sheets::model::InventorySheet,
         profile::model::ProfileEdit,
         reminders::model::ScheduledReminder,
         seasons::model::NewSeason,
