@@ -33,7 +33,6 @@ export type RootScreenProps<RouteName extends keyof RootStackParamList> = Native
 >;
 
 declare global {
-   
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
     interface RootParamList extends RootStackParamList {}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './ui/app-text';
+import { IconButton } from './ui/icon-button';
+
+const HEADER_CLASSES = 'min-h-[60px] flex-row items-center gap-2 px-4 py-2';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** Shows a close button instead of a back button, for a screen that slides up. */
+  isClosable?: boolean;
+  /** Defaults to leaving the screen. */
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+/** The header of a pushed screen. */
+export function ScreenHeader({
+  title,
+  isClosable = false,
+  onBack,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View className={HEADER_CLASSES}>
+      <IconButton
+        icon={isClosable ? 'close' : 'chevron-back'}
+        label={isClosable ? 'Close' : 'Back'}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <View className="flex-1">
+        {title ? (
+          <AppText role="heading" variant="subheading" numberOfLines={1} className="text-center">
+            {title}
+          </AppText>
+        ) : null}
+      </View>
+      <View className="min-w-11 flex-row items-center justify-end gap-2">{actions}</View>
+    </View>
+  );
+}
+
+/** The header of a tab's root screen. */
+export function TabHeader({
+  title,
+  actions,
+}: {
+  title: string;
+  actions?: ReactNode;
+}): ReactElement {
+  return (
+    <View className={HEADER_CLASSES}>
+      <AppText role="heading" variant="title" className="flex-1">
+        {title}
+      </AppText>
+      {actions}
+    </View>
+  );
+}

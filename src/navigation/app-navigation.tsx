@@ -1,0 +1,31 @@
+import { NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useEffect, useMemo } from 'react';
+
+import { OverlayHost } from '@/components/ui/overlay-host';
+import { clearOverlays } from '@/components/ui/overlay-store';
+import { useAppState } from '@/store/app-context';
+
+import { createLinkingOptions } from './linking';
+import { RootNavigator } from './root-navigator';
+import { useNavigationTheme } from './use-navigation-theme';
+
+/** Renders nothing, which keeps the splash screen up, until the stored session has been read. */
+export function AppNavigation(): ReactElement | null {
+  const sessionStatus = useAppState((state) => state.sessionStatus);
+  const isSignedIn = sessionStatus === 'signedIn';
+  const theme = useNavigationTheme();
+  const linking = useMemo(() => createLinkingOptions(isSignedIn), [isSignedIn]);
+
+  // A sheet or an Undo toast must not outlive its session.
+  useEffect(() => (isSignedIn ? clearOverlays : undefined), [isSignedIn]);
+
+  if (sessionStatus === 'loading') return null;
+  return (
+    <NavigationContainer theme={theme} linking={linking} onReady={SplashScreen.hide}>
+      <OverlayHost>
+        <RootNavigator isSignedIn={isSignedIn} />
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export function AddSeasonScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SeasonAnalyticsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PackageEventSelectorScreen(): null {
+  return null;
+}

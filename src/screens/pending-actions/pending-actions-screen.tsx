@@ -1,0 +1,3 @@
+export function PendingActionsScreen(): null {
+  return null;
+}

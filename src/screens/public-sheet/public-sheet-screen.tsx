@@ -1,0 +1,3 @@
+export function PublicSheetScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SeasonHomeScreen(): null {
+  return null;
+}

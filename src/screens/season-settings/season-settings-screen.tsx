@@ -1,0 +1,3 @@
+export function SeasonSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SeasonsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareInventoryScreen(): null {
+  return null;
+}

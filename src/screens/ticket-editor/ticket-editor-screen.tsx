@@ -1,0 +1,3 @@
+export function TicketEditorScreen(): null {
+  return null;
+}
