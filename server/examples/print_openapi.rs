@@ -1,9 +1,8 @@
 //! Prints the OpenAPI document; `npm run generate:api` writes it to `openapi.json`.
 
-use homestand_server::openapi::ApiDocument;
-use utoipa::OpenApi;
+use homestand_server::openapi::create_openapi_document;
 
 fn main() -> Result<(), serde_json::Error> {
-    println!("{}", ApiDocument::openapi().to_pretty_json()?);
+    println!("{}", create_openapi_document().to_pretty_json()?);
     Ok(())
 }

@@ -11,6 +11,7 @@ CREATE TYPE sheet_column AS ENUM (
 );
 CREATE TYPE reminder_kind AS ENUM ('game', 'unsold', 'unpriced');
 CREATE TYPE entity_type AS ENUM ('season', 'event', 'ticket');
+CREATE TYPE rate_limit_kind AS ENUM ('codeSend', 'codeFailure', 'passwordFailure', 'mail');
 
 -- Part of every sync cursor. Replacing it after a restore makes all clients pull a full snapshot.
 CREATE TABLE sync_epoch (
@@ -38,6 +39,24 @@ CREATE TABLE sessions (
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (account_id);
+
+-- Both hashes are keyed, so the table discloses neither addresses nor codes.
+CREATE TABLE sign_in_codes (
+    email_hash bytea NOT NULL,
+    code_hash bytea NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON sign_in_codes (email_hash);
+
+-- Fixed-window counters. They outlive the account, so that deleting it resets no limit.
+CREATE TABLE rate_limits (
+    kind rate_limit_kind NOT NULL,
+    -- The keyed hash of an e-mail address; empty for a limit on all addresses.
+    subject bytea NOT NULL,
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL,
+    PRIMARY KEY (kind, subject)
+);
 
 CREATE TABLE seasons (
     id uuid PRIMARY KEY,

@@ -1,13 +1,20 @@
 //! The Homestand API server.
 
+pub mod auth;
+pub mod config;
+pub mod database;
 pub mod error;
 pub mod events;
-pub mod inventory_sheets;
+pub mod extract;
+pub mod limits;
 pub mod openapi;
 pub mod profile;
 pub mod reminders;
+pub mod router;
 pub mod seasons;
 pub mod share_links;
+pub mod state;
 pub mod sync;
 pub mod teams;
 pub mod tickets;
+pub mod validation;

@@ -1,1 +1,4 @@
+//! The games of a season.
+
 pub mod model;
+pub mod queries;

@@ -1,1 +1,4 @@
+//! The account's settings.
+
 pub mod model;
+pub mod queries;

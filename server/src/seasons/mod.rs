@@ -1,1 +1,8 @@
+//! Seasons and their seat lists.
+
+pub mod creation;
+mod handlers;
 pub mod model;
+pub mod queries;
+
+pub use handlers::create_router;

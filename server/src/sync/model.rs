@@ -14,7 +14,7 @@ use crate::teams::model::Team;
 use crate::tickets::model::Ticket;
 
 /// The rows that changed after a cursor.
-#[derive(Clone, Debug, PartialEq, Serialize, ToSchema)]
+#[derive(Clone, Debug, Default, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct SyncResponse {
     /// Opaque; the next pull sends it as `since`.

@@ -1,1 +1,7 @@
+//! The team catalog.
+
+pub mod catalog;
+mod handlers;
 pub mod model;
+
+pub use handlers::create_router;

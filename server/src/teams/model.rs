@@ -16,6 +16,19 @@ pub enum League {
     Nhl,
 }
 
+impl League {
+    pub fn as_str(self) -> &'static str {
+        match self {
+            Self::Ncaab => "NCAAB",
+            Self::Ncaaf => "NCAAF",
+            Self::Nfl => "NFL",
+            Self::Nba => "NBA",
+            Self::Mlb => "MLB",
+            Self::Nhl => "NHL",
+        }
+    }
+}
+
 /// A team of the catalog.
 #[derive(Clone, Debug, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

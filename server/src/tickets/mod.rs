@@ -1,1 +1,4 @@
+//! The per-ticket record.
+
 pub mod model;
+pub mod queries;

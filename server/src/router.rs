@@ -1,0 +1,77 @@
+//! The routes and their middleware.
+
+use std::time::Duration;
+
+use axum::Router;
+use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
+use axum::http::{Method, StatusCode, header};
+use axum::middleware::{self, Next};
+use axum::response::Response;
+use tower_http::CompressionLevel;
+use tower_http::compression::CompressionLayer;
+use tower_http::cors::CorsLayer;
+use tower_http::trace::{DefaultOnResponse, TraceLayer};
+use tracing::{Level, Span};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use crate::config::Config;
+use crate::error::{ApiError, ApiResult};
+use crate::limits::MAX_REQUEST_BYTES;
+use crate::state::AppState;
+use crate::{auth, seasons, sync, teams};
+
+const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
+const CORS_MAX_AGE: Duration = Duration::from_hours(2);
+const GZIP_LEVEL: CompressionLevel = CompressionLevel::Precise(2);
+
+pub(crate) fn create_api_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(get_health))
+        .merge(auth::create_router())
+        .merge(seasons::create_router())
+        .merge(sync::create_router())
+        .merge(teams::create_router())
+}
+
+pub fn create_router(state: AppState) -> Router {
+    let trace_layer = TraceLayer::new_for_http()
+        .make_span_with(create_request_span)
+        .on_response(DefaultOnResponse::new().level(Level::INFO))
+        .on_failure(());
+    Router::from(create_api_router())
+        .fallback(async || ApiError::NotFound)
+        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+        .layer(DefaultBodyLimit::max(MAX_REQUEST_BYTES))
+        .layer(middleware::from_fn(enforce_timeout))
+        .layer(CompressionLayer::new().quality(GZIP_LEVEL))
+        .layer(create_cors_layer(&state.config))
+        .layer(trace_layer)
+        .with_state(state)
+}
+
+/// Reports that the server accepts requests.
+#[utoipa::path(get, path = "/health", security(()), responses((status = NO_CONTENT)))]
+async fn get_health() -> StatusCode {
+    StatusCode::NO_CONTENT
+}
+
+async fn enforce_timeout(request: Request, next: Next) -> ApiResult<Response> {
+    tokio::time::timeout(REQUEST_TIMEOUT, next.run(request))
+        .await
+        .map_err(|_| ApiError::Timeout)
+}
+
+fn create_cors_layer(config: &Config) -> CorsLayer {
+    CorsLayer::new()
+        .allow_origin(config.cors_origins.clone())
+        .allow_methods([Method::GET, Method::POST, Method::PUT, Method::DELETE])
+        .allow_headers([header::AUTHORIZATION, header::CONTENT_TYPE])
+        .max_age(CORS_MAX_AGE)
+}
+
+/// Records the route pattern and not the URI, which can contain a share link's slug.
+fn create_request_span(request: &Request) -> Span {
+    let route = request.extensions().get().map(MatchedPath::as_str);
+    tracing::info_span!("request", method = %request.method(), route)
+}

@@ -1,0 +1,4 @@
+//! Tests that drive the real router over HTTP, each against its own PostgreSQL database.
+
+mod seasons;
+mod support;
