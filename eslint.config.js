@@ -20,6 +20,8 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'no-empty': 'error',
+      // Playwright requires a fixture's first parameter to be an object pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'import/order': [
         'error',
         {

@@ -4,7 +4,6 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-
 import { createBrowserAdapters } from './adapters/browser-adapters';
 
 // End-to-end tests share one bundle between several servers, so they pass the address at run time.

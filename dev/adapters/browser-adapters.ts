@@ -8,7 +8,6 @@ import type { PushPermission } from '@/lib/platform/push-gateway';
 import { randomUUID } from 'expo-crypto';
 import * as indexedDb from 'idb-keyval';
 
-
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserFileExporter, browserFilePicker } from './browser-files';
 import { FakePushGateway } from './fake-push-gateway';

@@ -5,7 +5,6 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import type { ReactElement } from 'react';
 
-
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** Resembles the compact iOS control: the value's text, under a transparent browser input. */
@@ -24,11 +23,8 @@ export function BrowserDateTimePicker({
         value={format(value, INPUT_FORMATS[mode])}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onChange={({ target }) => {
-          const { date, time } = {
-            date: format(value, INPUT_FORMATS.date),
-            time: format(value, INPUT_FORMATS.time),
-            [mode]: target.value,
-          };
+          const date = mode === 'date' ? target.value : format(value, INPUT_FORMATS.date);
+          const time = mode === 'time' ? target.value : format(value, INPUT_FORMATS.time);
           const nextValue = parse(
             `${date} ${time}`,
             `${INPUT_FORMATS.date} ${INPUT_FORMATS.time}`,

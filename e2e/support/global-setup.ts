@@ -1,0 +1,7 @@
+import { buildApiServer } from '../../dev/backend/api-server';
+import { exportWebApp } from '../../dev/web-export';
+
+export default function buildAppAndServer() {
+  buildApiServer('debug');
+  exportWebApp();
+}
