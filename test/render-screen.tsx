@@ -10,7 +10,27 @@ import { AppContext } from '@/store/app-context';
 import { createStoreAdapters } from './memory-adapters';
 import { buildSyncResponse, seedAccount, startTestStore } from './test-store';
 
-const ROUTE_NAMES = ['SignIn', 'Tabs', 'Seasons', 'Analytics', 'Reminders', 'Account', 'AddSeason', 'PendingActions', 'SeasonHome', 'SeasonAnalytics', 'SeasonSettings', 'PackageEventSelector', 'SpreadsheetImport', 'ShareInventory', 'EventDetail', 'EventEditor', 'TicketEditor', 'PublicSheet', 'NotFound'];
+const ROUTE_NAMES = [
+  'SignIn',
+  'Tabs',
+  'Seasons',
+  'Analytics',
+  'Reminders',
+  'Account',
+  'AddSeason',
+  'PendingActions',
+  'SeasonHome',
+  'SeasonAnalytics',
+  'SeasonSettings',
+  'PackageEventSelector',
+  'SpreadsheetImport',
+  'ShareInventory',
+  'EventDetail',
+  'EventEditor',
+  'TicketEditor',
+  'PublicSheet',
+  'NotFound',
+];
 
 const Stack = createNativeStackNavigator();
 
@@ -55,7 +75,10 @@ export async function renderScreen(
       (handleRequest && request.url === '/sync' ? { data: buildSyncResponse() } : undefined),
   });
   const navigationRef = createNavigationContainerRef();
-  const initialState = { index: 1, routes: [{ name: 'Tabs' }, { name: 'ScreenUnderTest', params }] };
+  const initialState = {
+    index: 1,
+    routes: [{ name: 'Tabs' }, { name: 'ScreenUnderTest', params }],
+  };
 
   render(
     <GestureHandlerRootView>

@@ -34,7 +34,12 @@ export function buildSyncResponse(overrides = {}) {
 }
 
 /** Returns the reply of `GET /sync` that holds a whole account. */
-export function buildFullSyncResponse({ seasons = [], profile = buildProfile(), links = [], teams = [] } = {}) {
+export function buildFullSyncResponse({
+  seasons = [],
+  profile = buildProfile(),
+  links = [],
+  teams = [],
+} = {}) {
   const events = seasons.flatMap((seasonData) => seasonData.events);
   return buildSyncResponse({
     isFullSnapshot: true,

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect, useMemo } from 'react';
 
+import { SyncStatusFrame } from '@/components/sync-status-line';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { clearOverlays } from '@/components/ui/overlay-store';
 import { useAppState } from '@/store/app-context';
@@ -24,7 +25,9 @@ export function AppNavigation(): ReactElement | null {
   return (
     <NavigationContainer theme={theme} linking={linking} onReady={SplashScreen.hide}>
       <OverlayHost>
-        <RootNavigator isSignedIn={isSignedIn} />
+        <SyncStatusFrame>
+          <RootNavigator isSignedIn={isSignedIn} />
+        </SyncStatusFrame>
       </OverlayHost>
     </NavigationContainer>
   );

@@ -1,24 +1,11 @@
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useEffectEvent,
-} from 'react';
-import {
-  BackHandler,
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { fixedColors } from '@/lib/theme';
 
 import {
@@ -46,18 +33,6 @@ interface SheetFrameProps {
   children: ReactNode;
   /** Runs before a dismissal by backdrop, drag or Android back; false cancels it. */
   confirmDismiss?: () => Promise<boolean>;
-}
-
-function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isEnabled) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled]);
 }
 
 /** The backdrop, motion and dismissal gestures of a bottom sheet. */
