@@ -1,12 +1,14 @@
 use std::error::Error;
+use std::io;
 use std::process::ExitCode;
 
-use axum::serve::ListenerExt;
 use homestand_server::config::Config;
 use homestand_server::database::connect_and_migrate;
-use homestand_server::router::create_router;
+use homestand_server::jobs::start_scheduler;
+use homestand_server::server::serve;
 use homestand_server::state::AppState;
 use tokio::net::TcpListener;
+use tokio::signal::unix::{SignalKind, signal};
 use tracing_subscriber::EnvFilter;
 
 #[tokio::main]
@@ -37,13 +39,23 @@ async fn run_server() -> Result<(), Box<dyn Error>> {
         .await
         .map_err(|error| format!("cannot bind BIND_ADDRESS {}: {error}", config.bind_address))?;
     let state = AppState::new(config, pool)?;
+    let mut scheduler = start_scheduler(&state).await?;
 
-    tracing::info!(address = %listener.local_addr()?, "listening");
-    let listener = listener.tap_io(|stream| {
-        if let Err(error) = stream.set_nodelay(true) {
-            tracing::warn!(%error, "cannot set TCP_NODELAY");
-        }
-    });
-    axum::serve(listener, create_router(state)).await?;
+    serve(listener, state, create_shutdown_signal()?).await?;
+    scheduler.shutdown().await?;
+    tracing::info!("stopped");
     Ok(())
+}
+
+/// Installs the signal handlers, and returns a future that completes on SIGINT or SIGTERM.
+fn create_shutdown_signal() -> io::Result<impl Future<Output = ()>> {
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let mut terminate = signal(SignalKind::terminate())?;
+    Ok(async move {
+        tokio::select! {
+            _ = interrupt.recv() => {}
+            _ = terminate.recv() => {}
+        }
+        tracing::info!("shutting down");
+    })
 }

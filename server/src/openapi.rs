@@ -6,7 +6,6 @@ use utoipa::openapi::{Content, Ref, ResponseBuilder};
 
 use crate::error::ErrorBody;
 use crate::router::create_api_router;
-use crate::{events, profile, reminders, seasons, sync, tickets};
 
 // Every operation requires a session unless it declares `security(())`.
 #[derive(OpenApi)]
@@ -18,16 +17,7 @@ use crate::{events, profile, reminders, seasons, sync, tickets};
             With port 0 in `BIND_ADDRESS`, that line is how a caller learns the port."
     ),
     security(("bearer" = [])),
-    components(schemas(
-        ErrorBody,
-        events::model::EventEdit,
-        profile::model::ProfileEdit,
-        reminders::model::ScheduledReminder,
-        seasons::model::SeasonEdit,
-        sync::model::DeleteRequest,
-        sync::model::EditResult,
-        tickets::model::TicketEdit,
-    ))
+    components(schemas(ErrorBody))
 )]
 struct BaseDocument;
 

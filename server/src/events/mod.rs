@@ -1,4 +1,10 @@
 //! The games of a season.
 
+mod creation;
+mod editor;
+mod groups;
+mod handlers;
 pub mod model;
 pub mod queries;
+
+pub use handlers::create_router;

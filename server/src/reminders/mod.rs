@@ -1,1 +1,6 @@
+//! The record of the reminders that clients plan and deliver.
+
+mod handlers;
 pub mod model;
+
+pub use handlers::create_router;

@@ -1,6 +1,8 @@
 //! Seasons and their seat lists.
 
 pub mod creation;
+mod editor;
+mod groups;
 mod handlers;
 pub mod model;
 pub mod queries;

@@ -1,5 +1,5 @@
 use homestand_server::config::Config;
-use homestand_server::router::create_router;
+use homestand_server::server::serve;
 use homestand_server::state::AppState;
 use reqwest::StatusCode;
 use serde_json::json;
@@ -44,7 +44,7 @@ impl TestApp {
             variable.map(|(_, value)| value.to_string())
         });
         let state = AppState::new(config.unwrap(), pool).unwrap();
-        tokio::spawn(axum::serve(listener, create_router(state.clone())).into_future());
+        tokio::spawn(serve(listener, state.clone(), std::future::pending()));
         Self {
             state,
             base_url,
