@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { describeSkippedTickets } from '@/domain/tickets/bulk-actions';
+import type { SeatOptions } from '@/domain/tickets/seat-selection';
+
+import { Button } from '../ui/button';
+import { Sheet } from '../ui/sheet';
+
+interface NoSeatsSheetProps {
+  title: string;
+  options: SeatOptions;
+  onClose: (isSaved: boolean) => void;
+}
+
+/** Replaces a several-seat form that has no seat to offer. */
+export function NoSeatsSheet({ title, options, onClose }: NoSeatsSheetProps): ReactElement {
+  const message =
+    options.skippedTickets.length > 0
+      ? `${describeSkippedTickets(options.skippedTickets)} To change a seat, open it from its game.`
+      : 'Every ticket was deleted. Add a seat back from its game first.';
+  return (
+    <Sheet
+      title={title}
+      message={message}
+      footer={<Button label="Close" variant="secondary" onPress={() => onClose(false)} />}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { Change } from '../change-set';
+import type { Ticket } from '../models';
+
+/** The fields whose valid values depend on `status`, so that they cannot be merged across statuses. */
+const STATUS_FIELDS: readonly (keyof Ticket)[] = [
+  'status',
+  'listPriceCents',
+  'soldPriceCents',
+  'feesCents',
+  'platform',
+  'saleDate',
+  'isAttendancePlanned',
+  'attended',
+];
+
+function pickFields(ticket: Ticket, fields: readonly (keyof Ticket)[]): Partial<Ticket> {
+  return Object.fromEntries(fields.map((field) => [field, ticket[field]]));
+}
+
+/**
+ * Reapplies the fields that `change` modifies to `currentTicket`, which another device may have
+ * edited since. If either side changed the status, edited status fields are based on what the user
+ * saw instead, so that the server can refuse to remove an unseen sale.
+ */
+export function rebaseTicketChange(
+  { before, after }: Change<Ticket>,
+  currentTicket: Ticket,
+): Change<Ticket> {
+  const changedFields = (Object.keys(after) as (keyof Ticket)[]).filter(
+    (field) => before[field] !== after[field],
+  );
+  const hasStatusEdit = changedFields.some((field) => STATUS_FIELDS.includes(field));
+  const hasStatusChanged = after.status !== before.status || currentTicket.status !== before.status;
+  const baseTicket =
+    hasStatusEdit && hasStatusChanged
+      ? { ...currentTicket, ...pickFields(before, STATUS_FIELDS) }
+      : currentTicket;
+  const rebasedTicket = { ...baseTicket, ...pickFields(after, changedFields) };
+  const isPayoutReceived = rebasedTicket.isPayoutReceived && rebasedTicket.status === 'sold';
+  return { before: baseTicket, after: { ...rebasedTicket, isPayoutReceived } };
+}
