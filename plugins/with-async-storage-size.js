@@ -1,0 +1,11 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+/** Android's default of 6 MB is too small for the cache of a large account. */
+const DATABASE_SIZE_MB = 100;
+
+module.exports = function withAsyncStorageSize(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(gradleConfig.modResults, 'AsyncStorage_db_size_in_MB', String(DATABASE_SIZE_MB));
+    return gradleConfig;
+  });
+};
