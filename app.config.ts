@@ -37,8 +37,18 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: fixedColors.brandGold }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: fixedColors.brandGold }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: fixedColors.brandGold,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: fixedColors.brandGold },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     '@react-native-community/datetimepicker',
     './plugins/with-async-storage-size',

@@ -13,12 +13,29 @@ const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test|e2e|bench)\//;
 function exportBundles(): void {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   // The Hermes compiler has no build for Linux on Arm.
-  const bytecodeArguments = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', ...platformArguments, ...bytecodeArguments, '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
-    cwd: REPOSITORY_ROOT,
-    env: { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1', EXPO_PUBLIC_API_URL: 'https://api.example.com' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  const bytecodeArguments =
+    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  execFileSync(
+    process.execPath,
+    [
+      EXPO_CLI_PATH,
+      'export',
+      ...platformArguments,
+      ...bytecodeArguments,
+      '--source-maps',
+      '--output-dir',
+      OUTPUT_DIRECTORY,
+    ],
+    {
+      cwd: REPOSITORY_ROOT,
+      env: {
+        ...EXPO_ENVIRONMENT,
+        EXPO_UNSTABLE_HEADLESS: '1',
+        EXPO_PUBLIC_API_URL: 'https://api.example.com',
+      },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
 }
 
 function checkBundle(platform: string): void {
@@ -31,10 +48,14 @@ function checkBundle(platform: string): void {
   if (!sources.includes('/src/app.tsx')) throw new Error(`${mapPath} does not list /src/app.tsx`);
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
   if (developmentSources.length > 0) {
-    throw new Error(`the ${platform} bundle holds development modules: ${developmentSources.join(', ')}`);
+    throw new Error(
+      `the ${platform} bundle holds development modules: ${developmentSources.join(', ')}`,
+    );
   }
   const megabytes = statSync(mapPath.replace(/\.map$/, '')).size / 1e6;
-  console.log(`${platform}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, none for development`);
+  console.log(
+    `${platform}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, none for development`,
+  );
 }
 
 exportBundles();

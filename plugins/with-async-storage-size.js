@@ -5,7 +5,11 @@ const DATABASE_SIZE_MB = 100;
 
 module.exports = function withAsyncStorageSize(config) {
   return withGradleProperties(config, (gradleConfig) => {
-    AndroidConfig.BuildProperties.updateAndroidBuildProperty(gradleConfig.modResults, 'AsyncStorage_db_size_in_MB', String(DATABASE_SIZE_MB));
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(DATABASE_SIZE_MB),
+    );
     return gradleConfig;
   });
 };

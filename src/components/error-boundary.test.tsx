@@ -10,7 +10,11 @@ it('remounts its children after a render error', () => {
     if (shouldThrow) throw new Error('render failed');
     return <Text>Recovered</Text>;
   }
-  render(<ErrorBoundary><Child /></ErrorBoundary>);
+  render(
+    <ErrorBoundary>
+      <Child />
+    </ErrorBoundary>,
+  );
 
   shouldThrow = false;
   fireEvent.press(screen.getByRole('button', { name: 'Start again' }));

@@ -16,12 +16,16 @@ const triggerSystemDismiss = Platform.select({
 });
 
 function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  return act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
-  render(<OverlayHost><Text>Screen content</Text></OverlayHost>);
+  render(
+    <OverlayHost>
+      <Text>Screen content</Text>
+    </OverlayHost>,
+  );
 });
 
 it.each([
@@ -47,7 +51,10 @@ it('hides the screen from screen readers while a sheet is open', async () => {
 });
 
 it('keeps a sheet open when the user declines to discard', async () => {
-  await act(async () => void openSheet(() => <Sheet title="Record a sale" confirmDismiss={confirmDiscard} />));
+  await act(
+    async () =>
+      void openSheet(() => <Sheet title="Record a sale" confirmDismiss={confirmDiscard} />),
+  );
   await pressButton('Dismiss');
   await pressButton('Keep editing');
   expect(screen.getByText('Record a sale')).toBeOnTheScreen();

@@ -3,7 +3,10 @@ import { AppState, Linking } from 'react-native';
 
 import { createDeviceAdapters } from './device-adapters';
 
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 const adapters = createDeviceAdapters('https://api.example.com/');
@@ -14,7 +17,9 @@ it('opens the system settings of the app', async () => {
 });
 
 it('probes the health route for reachability', () => {
-  expect(NetInfo.configure).toHaveBeenCalledWith({ reachabilityUrl: 'https://api.example.com/health' });
+  expect(NetInfo.configure).toHaveBeenCalledWith({
+    reachabilityUrl: 'https://api.example.com/health',
+  });
 });
 
 it.each([

@@ -23,7 +23,11 @@ async function readSharedFile() {
 
 it('shares the CSV under its file name', async () => {
   await expoFileExporter.shareCsv({ fileName: 'season.csv', content: 'Date,Opponent' });
-  expect(await readSharedFile()).toEqual({ name: 'season.csv', mimeType: 'text/csv', content: 'Date,Opponent' });
+  expect(await readSharedFile()).toEqual({
+    name: 'season.csv',
+    mimeType: 'text/csv',
+    content: 'Date,Opponent',
+  });
 });
 
 it('overwrites an earlier CSV with the same name', async () => {
@@ -34,10 +38,16 @@ it('overwrites an earlier CSV with the same name', async () => {
 
 it('shares the printed PDF under its file name', async () => {
   await expoFileExporter.sharePdf({ fileName: 'season.pdf', html: '<table>', isLandscape: false });
-  expect(await readSharedFile()).toEqual({ name: 'season.pdf', mimeType: 'application/pdf', content: 'PDF of <table>' });
+  expect(await readSharedFile()).toEqual({
+    name: 'season.pdf',
+    mimeType: 'application/pdf',
+    content: 'PDF of <table>',
+  });
 });
 
 it('prints a landscape PDF on a page that is wider than tall', async () => {
   await expoFileExporter.sharePdf({ fileName: 'season.pdf', html: '', isLandscape: true });
-  expect(Print.printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width: 792, height: 612 }));
+  expect(Print.printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ width: 792, height: 612 }),
+  );
 });

@@ -9,7 +9,10 @@ it('returns the name, size and bytes of the picked file', async () => {
   const file = new File(Paths.cache, 'copy.csv');
   file.create();
   file.write('a,b');
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, name: 'ledger.csv' }] });
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: file.uri, name: 'ledger.csv' }],
+  });
 
   const { name, byteCount, readBytes } = await expoFilePicker.pickFile();
 

@@ -20,7 +20,14 @@ const pickDate = Platform.select({
 
 it('reports the date chosen in the system picker', () => {
   const onChange = jest.fn();
-  render(<NativeDateTimePicker mode="date" label="Sold on" value={new Date(2027, 0, 8)} onChange={onChange} />);
+  render(
+    <NativeDateTimePicker
+      mode="date"
+      label="Sold on"
+      value={new Date(2027, 0, 8)}
+      onChange={onChange}
+    />,
+  );
 
   pickDate(new Date(2027, 0, 9));
 

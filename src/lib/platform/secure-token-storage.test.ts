@@ -25,5 +25,7 @@ it('returns null after the token is cleared', async () => {
 
 it('excludes the token from device backups', async () => {
   await secureTokenStorage.setToken('token');
-  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(expect.any(String), 'token', { keychainAccessible: 'afterFirstUnlockThisDeviceOnly' });
+  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(expect.any(String), 'token', {
+    keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
+  });
 });
