@@ -12,6 +12,7 @@ pub mod openapi;
 pub mod profile;
 pub mod reminders;
 pub mod router;
+pub mod schedule;
 pub mod seasons;
 pub mod server;
 pub mod share_links;

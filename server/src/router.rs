@@ -19,7 +19,7 @@ use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::limits::MAX_REQUEST_BYTES;
 use crate::state::AppState;
-use crate::{auth, events, profile, reminders, seasons, sync, teams, tickets};
+use crate::{auth, events, profile, reminders, schedule, seasons, sync, teams, tickets};
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 const CORS_MAX_AGE: Duration = Duration::from_hours(2);
@@ -32,6 +32,7 @@ pub(crate) fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(events::create_router())
         .merge(profile::create_router())
         .merge(reminders::create_router())
+        .merge(schedule::create_router())
         .merge(seasons::create_router())
         .merge(sync::create_router())
         .merge(teams::create_router())

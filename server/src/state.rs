@@ -7,6 +7,7 @@ use sqlx::PgPool;
 use crate::auth::keys::Keys;
 use crate::auth::mailer::Mailer;
 use crate::config::{Config, ConfigError};
+use crate::schedule::source::{SOURCE_TIMEOUT, ScheduleSource};
 use crate::sync::notifications::ChangeNotifier;
 
 #[derive(Clone)]
@@ -15,6 +16,7 @@ pub struct AppState {
     pub config: Arc<Config>,
     pub keys: Arc<Keys>,
     pub mailer: Arc<Mailer>,
+    pub schedule_source: ScheduleSource,
     pub change_notifier: Arc<ChangeNotifier>,
 }
 
@@ -25,6 +27,7 @@ impl AppState {
             keys: Arc::new(Keys::new(&config.jwt_secret)?),
             mailer: Arc::new(Mailer::new(&config)?),
             change_notifier: Arc::default(),
+            schedule_source: ScheduleSource::new(&config, SOURCE_TIMEOUT)?,
             config: Arc::new(config),
         })
     }
