@@ -1,3 +1,7 @@
 /** The value of a user's input, or a user-facing message that names why it is invalid. */
 export type ParseResult<Value> =
   { isValid: true; value: Value } | { isValid: false; message: string };
+
+export function getParseError(result: ParseResult<unknown>): string | null {
+  return result.isValid ? null : result.message;
+}

@@ -1,0 +1,104 @@
+import { type ReactElement, useRef } from 'react';
+import { type TextInput, View } from 'react-native';
+
+import { formatSeatList } from '@/domain/labels';
+import { MAX_SEAT_COUNT, MAX_TEXT_LENGTH } from '@/domain/limits';
+import { getParseError } from '@/domain/parse-result';
+import type { SeatDraft } from '@/domain/schedule/season-draft';
+import { parseSeatList, resizeSeatList } from '@/domain/schedule/seat-list';
+import { playSelectionHaptic } from '@/lib/haptics';
+
+import { AppText } from './ui/app-text';
+import { RowGroup } from './ui/card';
+import { IconButton } from './ui/icon-button';
+import { TextField } from './ui/text-field';
+
+interface SeatFieldsProps {
+  draft: SeatDraft;
+  onChange: (changes: Partial<SeatDraft>) => void;
+  isErrorVisible: boolean;
+  /** Called when the quantity cannot change because the typed seats are invalid. */
+  onInvalid: () => void;
+  onSubmit?: () => void;
+}
+
+const INPUT_PROPS = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  autoComplete: 'off',
+  keyboardType: 'numbers-and-punctuation',
+} as const;
+
+/** Section, row, seat numbers, and a quantity that follows and extends the seat numbers. */
+export function SeatFields({
+  draft,
+  onChange,
+  isErrorVisible,
+  onInvalid,
+  onSubmit,
+}: SeatFieldsProps): ReactElement {
+  const rowInputRef = useRef<TextInput>(null);
+  const seatsInputRef = useRef<TextInput>(null);
+  const seatList = parseSeatList(draft.seatsText);
+  const seats = seatList.isValid ? seatList.value : [];
+
+  function changeQuantity(difference: number): void {
+    if (!seatList.isValid && draft.seatsText.trim() !== '') return onInvalid();
+    const seatCount = Math.min(Math.max(seats.length + difference, 1), MAX_SEAT_COUNT);
+    playSelectionHaptic();
+    onChange({ seatsText: formatSeatList(resizeSeatList(seats, seatCount)) });
+  }
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <TextField
+          {...INPUT_PROPS}
+          label="Section"
+          className="flex-1"
+          maxLength={MAX_TEXT_LENGTH}
+          value={draft.section}
+          onChangeText={(section) => onChange({ section })}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => rowInputRef.current?.focus()}
+        />
+        <TextField
+          {...INPUT_PROPS}
+          ref={rowInputRef}
+          label="Row"
+          className="flex-1"
+          maxLength={MAX_TEXT_LENGTH}
+          value={draft.row}
+          onChangeText={(row) => onChange({ row })}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => seatsInputRef.current?.focus()}
+        />
+      </View>
+      <TextField
+        {...INPUT_PROPS}
+        ref={seatsInputRef}
+        label="Seat numbers"
+        hint="A range like 7-8, or a list like 7, 8, 12."
+        error={isErrorVisible ? getParseError(seatList) : null}
+        value={draft.seatsText}
+        onChangeText={(seatsText) => onChange({ seatsText })}
+        returnKeyType="done"
+        onSubmitEditing={onSubmit}
+      />
+      <RowGroup>
+        <View className="flex-row items-center py-1 pl-3.5 pr-1">
+          <AppText variant="bodyStrong" className="flex-1">
+            Quantity
+          </AppText>
+          <IconButton icon="remove" label="One seat fewer" onPress={() => changeQuantity(-1)} />
+          <AppText aria-live="polite" variant="figureSmall" className="min-w-8 text-center">
+            {seats.length}
+          </AppText>
+          <IconButton icon="add" label="One seat more" onPress={() => changeQuantity(1)} />
+        </View>
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { memoizeByReference } from '../memoize';
+import type { Team } from '../models';
+
+interface SearchEntry {
+  team: Team;
+  /** The name, short name and abbreviation, each without spaces. */
+  compactNames: string[];
+  words: string[];
+}
+
+/** Lowercases `text` and removes accents and punctuation: `Hawai'i` gives `hawaii`. */
+function splitWords(text: string): string[] {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’‘ʻ.&]/g, '')
+    .split(/[^a-z\d]+/)
+    .filter(Boolean);
+}
+
+const getSearchEntries = memoizeByReference((teams: readonly Team[]): SearchEntry[] =>
+  teams.map((team) => {
+    const names = [team.name, team.shortName, team.abbreviation].map(splitWords);
+    const words = names.flat();
+    if (words.includes('saint')) words.push('st');
+    if (names[0]?.includes('st')) words.push('saint');
+    return { team, compactNames: names.map((name) => name.join('')), words };
+  }),
+);
+
+/** Returns 0 for the best kind of match, and -1 for none. */
+function getMatchRank({ compactNames, words }: SearchEntry, queryWords: string[]): number {
+  const compactQuery = queryWords.join('');
+  return [
+    compactNames.includes(compactQuery),
+    compactNames.some((name) => name.startsWith(compactQuery)),
+    queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord))),
+    compactNames.some((name) => name.includes(compactQuery)),
+  ].indexOf(true);
+}
+
+/** Returns the teams that match `query`, best first. A blank `query` matches every team. */
+export function searchTeams(teams: readonly Team[], query: string): readonly Team[] {
+  if (query.trim() === '') return teams;
+  const queryWords = splitWords(query);
+  if (queryWords.length === 0) return [];
+  return getSearchEntries(teams)
+    .map((entry) => ({ team: entry.team, rank: getMatchRank(entry, queryWords) }))
+    .filter(({ rank }) => rank >= 0)
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ team }) => team);
+}
+
+/** Returns the only team whose name, short name or abbreviation is `name`. */
+export function findTeamByName(teams: readonly Team[], name: string): Team | undefined {
+  const compactName = splitWords(name).join('');
+  const entries = getSearchEntries(teams).filter(({ compactNames }) =>
+    compactNames.includes(compactName),
+  );
+  return entries.length === 1 ? entries[0]?.team : undefined;
+}
