@@ -9,6 +9,7 @@ const HEADER_CLASSES = 'min-h-[60px] flex-row items-center gap-2 px-4 py-2';
 
 interface ScreenHeaderProps {
   title?: string;
+  subtitle?: string;
   /** Shows a close button instead of a back button, for a screen that slides up. */
   isClosable?: boolean;
   /** Defaults to leaving the screen. */
@@ -19,6 +20,7 @@ interface ScreenHeaderProps {
 /** The header of a pushed screen. */
 export function ScreenHeader({
   title,
+  subtitle,
   isClosable = false,
   onBack,
   actions,
@@ -35,6 +37,11 @@ export function ScreenHeader({
         {title ? (
           <AppText role="heading" variant="subheading" numberOfLines={1} className="text-center">
             {title}
+          </AppText>
+        ) : null}
+        {subtitle ? (
+          <AppText variant="label" color="muted" numberOfLines={1} className="text-center">
+            {subtitle}
           </AppText>
         ) : null}
       </View>
