@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatCents } from '@/domain/money';
-import { type CostTotals, getDisplayedCost } from '@/domain/seasons/displayed-cost';
+import {
+  type CostTotals,
+  formatSeparateCost,
+  getDisplayedCost,
+} from '@/domain/seasons/displayed-cost';
 
 import { AppText } from './ui/app-text';
 import { Toggle } from './ui/toggle';
@@ -17,7 +21,7 @@ interface NetCostSummaryProps {
 /** The headline cost and the toggle between net and gross. The parent supplies the padding. */
 export function NetCostSummary({ totals, isOn, onChange }: NetCostSummaryProps): ReactElement {
   const { cents, isAhead } = getDisplayedCost(totals, isOn);
-  const separateCost = formatCents(totals.separateCostCents);
+  const separateCost = formatSeparateCost(totals, isOn);
 
   return (
     <View className="flex-row items-center gap-3">
@@ -33,9 +37,9 @@ export function NetCostSummary({ totals, isOn, onChange }: NetCostSummaryProps):
             </AppText>
           )}
         </AppText>
-        {totals.separateCostCents > 0 && (
+        {separateCost !== null && (
           <AppText variant="secondary" color="muted">
-            {`${isOn ? 'Includes' : 'Plus'} ${separateCost} bought separately`}
+            {separateCost}
           </AppText>
         )}
       </View>

@@ -22,7 +22,8 @@ export function isEventPurchased(event: EventWithTickets): boolean {
   return getEffectivePurchaseType(event) !== 'notPurchased';
 }
 
-function isTicketVoid(event: EventWithTickets, ticket: Ticket): boolean {
+/** An unsold ticket of a cancelled event carries no cost. */
+export function isTicketVoid(event: EventWithTickets, ticket: Ticket): boolean {
   return event.cancelled && ticket.status !== 'sold';
 }
 

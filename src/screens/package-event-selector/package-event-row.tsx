@@ -1,0 +1,87 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { DateBlock } from '@/components/date-block';
+import { DisruptionLabel } from '@/components/disruption-label';
+import { MonthListRow } from '@/components/month-list-row';
+import { AmountField } from '@/components/ui/amount-field';
+import { AppText } from '@/components/ui/app-text';
+import { SelectionMark } from '@/components/ui/option-row';
+import { Touchable } from '@/components/ui/touchable';
+import { formatWeekdayDate } from '@/domain/date-format';
+import { getEventStart } from '@/domain/event-time';
+import { findOpponentTeam, formatMatchup, getDisruptionLabel } from '@/domain/labels';
+import type { EventWithTickets } from '@/domain/models';
+import { formatEventDetails, type MonthListItem } from '@/domain/seasons/event-list';
+import {
+  type EventDraft,
+  getFaceValueError,
+  getFaceValueText,
+  getPurchaseNote,
+  hasMixedFaceValues,
+  isEventInPackage,
+} from '@/domain/seasons/package-draft';
+import { useAppState } from '@/store/app-context';
+
+interface PackageEventRowProps extends MonthListItem {
+  eventDraft: EventDraft | undefined;
+  onEdit: (event: EventWithTickets, edit: EventDraft) => void;
+}
+
+export const PackageEventRow = memo(function PackageEventRow({
+  eventDraft,
+  onEdit,
+  ...item
+}: PackageEventRowProps): ReactElement {
+  const { event } = item;
+  const opponentTeam = useAppState((state) => findOpponentTeam(event, state.data.teamsById));
+  const start = getEventStart(event);
+  const matchup = formatMatchup(event, opponentTeam);
+  const details = getPurchaseNote(event, eventDraft) ?? formatEventDetails(event);
+  const eventLabel = `${matchup}, ${formatWeekdayDate(start)}`;
+  const isInPackage = isEventInPackage(event, eventDraft);
+  const error = getFaceValueError(event, eventDraft);
+
+  return (
+    <MonthListRow {...item}>
+      <View className="flex-row items-center pr-2.5">
+        <Touchable
+          role="checkbox"
+          label={[eventLabel, details, getDisruptionLabel(event)].filter(Boolean).join(', ')}
+          aria-checked={isInPackage}
+          onPress={() => onEdit(event, { isInPackage: !isInPackage })}
+          className="min-h-[66px] flex-1 flex-row items-center gap-2 px-2.5 py-2"
+        >
+          <SelectionMark isSelected={isInPackage} />
+          <DateBlock date={start} />
+          <View className="flex-1">
+            <AppText variant="bodyStrong" color={isInPackage ? 'foreground' : 'muted'}>
+              {matchup}
+            </AppText>
+            <AppText variant="secondary" color="muted">
+              {details}
+            </AppText>
+            <DisruptionLabel event={event} />
+          </View>
+        </Touchable>
+        {isInPackage && (
+          <AmountField
+            label={`Face value per seat, ${eventLabel}`}
+            isLabelHidden
+            placeholder={hasMixedFaceValues(event) ? 'Varies' : 'Face'}
+            selectTextOnFocus
+            value={getFaceValueText(event, eventDraft)}
+            onChangeText={(faceValueText) => onEdit(event, { faceValueText })}
+            className="w-[31%]"
+          />
+        )}
+      </View>
+      {/* The field is too narrow to show its own error. */}
+      {error !== null && (
+        <AppText role="alert" variant="secondary" color="error" className="px-3 pb-2 text-right">
+          {error}
+        </AppText>
+      )}
+    </MonthListRow>
+  );
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatPendingActionCount, PENDING_ACTION_TEXTS } from '@/components/pending-action-kinds';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { formatCents } from '@/domain/money';
+import {
+  buildPayoutChanges,
+  type PendingActionGroup,
+  sumNetProceedsCents,
+} from '@/domain/seasons/pending-actions';
+import { useSaveChanges } from '@/hooks/use-save-changes';
+
+function formatGroupSubtitle({ kind, actions }: PendingActionGroup): string {
+  switch (kind) {
+    case 'disruptedSale':
+      return 'A sale counts until you clear it.';
+    case 'payout':
+      return `${formatCents(sumNetProceedsCents(actions.flatMap(({ tickets }) => tickets)))} due`;
+    case 'faceValue':
+      return 'Your profit on these sales may be an estimate.';
+    case 'purchaseCost':
+      return 'Bought outside your package. $0 is an answer.';
+    case 'attendance':
+      return formatPendingActionCount(kind, actions.length);
+  }
+}
+
+export function PendingActionGroupHeader({ group }: { group: PendingActionGroup }): ReactElement {
+  const saveChanges = useSaveChanges();
+  const markAllPaid = (): Promise<boolean> =>
+    saveChanges(
+      { tickets: buildPayoutChanges(group.actions.flatMap(({ tickets }) => tickets)) },
+      'All payouts marked paid.',
+    );
+
+  return (
+    <View className="flex-row items-center gap-3 bg-background px-4 pb-2 pt-4">
+      <View className="flex-1">
+        <AppText role="heading" variant="subheading">
+          {PENDING_ACTION_TEXTS[group.kind].title}
+        </AppText>
+        <AppText variant="secondary" color="muted">
+          {formatGroupSubtitle(group)}
+        </AppText>
+      </View>
+      {group.kind === 'payout' && (
+        <Button label="Mark all paid" isCompact className="max-w-[50%]" onPress={markAllPaid} />
+      )}
+    </View>
+  );
+}
