@@ -3,6 +3,7 @@
 use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 
 use crate::error::ApiResult;
+use crate::schedule::nightly::reimport_active_seasons;
 use crate::state::AppState;
 
 const REMINDER_RETENTION_DAYS: i32 = 30;
@@ -21,6 +22,13 @@ pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler, JobSchedu
             "delete_expired_rows",
             "30 0 * * * *",
             delete_expired_rows,
+        )?,
+        // 09:15 UTC is after the last game of the night in North America.
+        create_job(
+            state,
+            "reimport_active_seasons",
+            "0 15 9 * * *",
+            reimport_active_seasons,
         )?,
     ];
     let scheduler = JobScheduler::new().await?;

@@ -21,7 +21,7 @@ struct ActiveSeason {
 
 /// Re-imports every imported season that has not ended, fetching once per team and year.
 /// A failure is logged and does not stop the other seasons.
-pub async fn reimport_active_seasons(state: &AppState) -> sqlx::Result<()> {
+pub async fn reimport_active_seasons(state: AppState) -> ApiResult<()> {
     let seasons = sqlx::query_as!(
         ActiveSeason,
         "SELECT id, account_id, team_id, year, includes_preseason FROM seasons
@@ -38,7 +38,7 @@ pub async fn reimport_active_seasons(state: &AppState) -> sqlx::Result<()> {
     for group in
         seasons.chunk_by(|left, right| (&left.team_id, left.year) == (&right.team_id, right.year))
     {
-        if let Err(error) = reimport_team_seasons(state, group).await {
+        if let Err(error) = reimport_team_seasons(&state, group).await {
             tracing::warn!(
                 team_id = group[0].team_id,
                 ?error,
