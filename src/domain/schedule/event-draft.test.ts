@@ -1,4 +1,3 @@
-import { buildEvent, buildTeam } from '../../../test/fixtures';
 import {
   buildEventChanges,
   changeGameType,
@@ -7,6 +6,7 @@ import {
   createEventDraft,
   parseEventDraft,
 } from './event-draft';
+import { buildEvent, buildTeam } from '../../../test/fixtures';
 
 const DRAFT = { ...createEventDraft('TD Garden', new Date(2027, 0, 11, 9)), opponent: 'Heat' };
 

@@ -1,5 +1,5 @@
-import { buildTeam } from '../../../test/fixtures';
 import { buildNewSeason } from './season-draft';
+import { buildTeam } from '../../../test/fixtures';
 
 const DRAFT = {
   section: ' 312 ',

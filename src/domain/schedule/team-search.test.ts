@@ -1,5 +1,5 @@
-import { buildTeam } from '../../../test/fixtures';
 import { findTeamByName, searchTeams } from './team-search';
+import { buildTeam } from '../../../test/fixtures';
 
 const TEAMS = [
   ['Arkansas Razorbacks', 'Arkansas', 'ARK'],
