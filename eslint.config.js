@@ -4,7 +4,7 @@ const globals = require('globals');
 
 /** From lowest to highest: a layer may import only from itself and the layers before it. */
 const LAYERS = [['domain'], ['lib'], ['store'], ['components', 'hooks'], ['screens']];
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 const layerZones = LAYERS.slice(0, -1).map((directories, layerIndex) => ({
   target: directories.map((directory) => `./src/${directory}`),

@@ -12,7 +12,7 @@ export interface Credentials {
   password: string;
 }
 
-const MAX_BATCH_SIZE = 500;
+export const MAX_BATCH_SIZE = 500;
 
 function buildTicketEdit(
   ticket: Ticket,
@@ -129,7 +129,7 @@ export class ApiSession {
 /** Signs up by e-mailed code, setting the password. */
 export async function createAccount(
   backend: Backend,
-  { email, password }: Credentials,
+  { email, password }: { email: string; password?: string },
 ): Promise<ApiSession> {
   const session = new ApiSession(backend.apiUrl);
   await session.sendRequest('POST', '/auth/code', { email });

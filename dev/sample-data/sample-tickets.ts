@@ -1,4 +1,3 @@
-
 import { formatIsoDate } from '@/domain/date-format';
 import { getEventStart, isEventUpcoming } from '@/domain/event-time';
 import type { EventWithTickets, Ticket } from '@/domain/models';
