@@ -26,6 +26,8 @@ module.exports = {
   // Absolute, because `dev/` is a second Expo root that shares this file.
   content: [path.join(__dirname, '{src,dev}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
+  // With 'media', NativeWind throws in the browser preview. Colors still follow the system scheme.
+  darkMode: 'class',
   // These set a CSS variable per color class, which costs a context provider per native view.
   corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
   theme: {
