@@ -3,7 +3,9 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { ChangeSet } from '@/domain/change-set';
 import type { AccountData, EventRecord, EventWithTickets, Ticket } from '@/domain/models';
+import type { StoredReminder } from '@/domain/reminders/reminder-model';
 import type { CodeCredentials, PasswordCredentials } from '@/lib/api/auth';
+import type { PushPermission } from '@/lib/platform/push-gateway';
 import type { RejectedEdit } from '@/lib/sync/operations';
 
 /** Settings of this device, which are not synced and survive a sign-out. */
@@ -29,6 +31,10 @@ export interface AppState {
   /** Edits that the server did not apply, kept until the user dismisses them. */
   rejectedEdits: readonly RejectedEdit[];
   preferences: Preferences;
+  /** Null until it has been read from the device. */
+  pushPermission: PushPermission | null;
+  /** The server's reminder rows, as last downloaded or uploaded. */
+  storedReminders: readonly StoredReminder[];
 }
 
 export type NewEvent = Pick<

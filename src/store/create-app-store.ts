@@ -35,6 +35,7 @@ export function createAppStore({
     sessionStatus: 'loading',
     hasSessionExpired: false,
     preferences: DEFAULT_PREFERENCES,
+    pushPermission: null,
   }));
 
   const connectionOptions = {

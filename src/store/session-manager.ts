@@ -19,6 +19,7 @@ export const EMPTY_ACCOUNT_STATE = {
   isOnline: true,
   pendingMutationCount: 0,
   rejectedEdits: [],
+  storedReminders: [],
 } satisfies Partial<AppState>;
 
 /**
