@@ -59,6 +59,16 @@ impl TestClient {
     pub async fn pull_snapshot(&self) -> Value {
         self.get("/sync").await.expect_ok()
     }
+
+    /// Returns the changes after the earlier pull `previous`.
+    pub async fn pull_since(&self, previous: &Value) -> Value {
+        self.get(&format!(
+            "/sync?since={}",
+            previous["cursor"].as_str().unwrap()
+        ))
+        .await
+        .expect_ok()
+    }
 }
 
 #[derive(Debug)]
