@@ -7,6 +7,7 @@ import { DEFAULT_PREFERENCES, writePreferences } from '@/store/preferences';
 import { ACCOUNT_ID_KEY } from '@/store/session-manager';
 
 import { buildProfile } from './fixtures';
+import { waitForState } from './wait-for-state';
 
 export const TEST_TOKEN = 'test-token';
 
@@ -81,18 +82,6 @@ function createHttpAdapter(handleRequest) {
     if (response.status < 400) return response;
     throw new AxiosError(`Status ${response.status}`, undefined, config, undefined, response);
   };
-}
-
-export function waitForState(store, predicate) {
-  return new Promise((resolve) => {
-    const unsubscribe = store.state.subscribe(checkState);
-    function checkState() {
-      if (!predicate(store.state.getState())) return;
-      unsubscribe();
-      resolve(store.state.getState());
-    }
-    checkState();
-  });
 }
 
 /** Starts a real store, which stops after the test. Its socket is silent unless one is passed. */

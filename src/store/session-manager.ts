@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import { isNetworkError } from '@/lib/api/api-error';
-import { deleteAccount, revokeSession, type SessionResponse } from '@/lib/api/auth';
+import { deleteAccount, revokeSession, type SignInResponse } from '@/lib/api/auth';
 import { EMPTY_PROJECTION } from '@/lib/sync/projection';
 import { createSerialExecutor } from '@/lib/sync/serial-executor';
 
@@ -67,7 +67,7 @@ export class SessionManager {
     return this.runTransition(() => this.close());
   }
 
-  signIn(authenticate: (apiClient: AxiosInstance) => Promise<SessionResponse>): Promise<void> {
+  signIn(authenticate: (apiClient: AxiosInstance) => Promise<SignInResponse>): Promise<void> {
     const { adapters, apiClient } = this.dependencies;
     return this.runTransition(async () => {
       const { token, profile } = await authenticate(apiClient);

@@ -1,22 +1,13 @@
 import type { AxiosInstance } from 'axios';
 
-import type { Profile } from '@/domain/models';
-
 import { formatAuthorization } from './api-client';
+import type { components } from './schema';
 
-export interface SessionResponse {
-  token: string;
-  profile: Profile;
-}
-export interface CodeCredentials {
-  email: string;
-  code: string;
-  password?: string;
-}
-export interface PasswordCredentials {
-  email: string;
-  password: string;
-}
+type Schemas = components['schemas'];
+
+export type SignInResponse = Schemas['SignInResponse'];
+export type CodeCredentials = Schemas['VerifyRequest'];
+export type PasswordCredentials = Schemas['PasswordRequest'];
 
 export async function requestCode(client: AxiosInstance, email: string): Promise<void> {
   await client.post('/auth/code', { email });
@@ -25,15 +16,15 @@ export async function requestCode(client: AxiosInstance, email: string): Promise
 export async function verifyCode(
   client: AxiosInstance,
   credentials: CodeCredentials,
-): Promise<SessionResponse> {
-  return (await client.post<SessionResponse>('/auth/verify', credentials)).data;
+): Promise<SignInResponse> {
+  return (await client.post<SignInResponse>('/auth/verify', credentials)).data;
 }
 
 export async function verifyPassword(
   client: AxiosInstance,
   credentials: PasswordCredentials,
-): Promise<SessionResponse> {
-  return (await client.post<SessionResponse>('/auth/password', credentials)).data;
+): Promise<SignInResponse> {
+  return (await client.post<SignInResponse>('/auth/password', credentials)).data;
 }
 
 export async function revokeSession(client: AxiosInstance, token: string): Promise<void> {
