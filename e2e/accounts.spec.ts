@@ -31,7 +31,10 @@ test('signs up with an e-mailed code and stays signed in', async ({ openPhone, b
   await expectEmptyApp(page);
 });
 
-test('signs up with a password, which then signs in on another phone', async ({ openPhone, backend }) => {
+test('signs up with a password, which then signs in on another phone', async ({
+  openPhone,
+  backend,
+}) => {
   const credentials = { email: `holder-${randomUUID()}@example.com`, password: 'a new password' };
   const page = await openPhone();
   await page.goto('/');
@@ -49,7 +52,11 @@ test('signs up with a password, which then signs in on another phone', async ({ 
   await expectEmptyApp(otherPage);
 });
 
-test('changing the password keeps this phone signed in and signs out the other', async ({ openApp, backend, account }) => {
+test('changing the password keeps this phone signed in and signs out the other', async ({
+  openApp,
+  backend,
+  account,
+}) => {
   const otherPage = await openApp();
   const page = await openApp('/account');
 
@@ -64,7 +71,11 @@ test('changing the password keeps this phone signed in and signs out the other',
   await expect(page.getByText(account.email)).toBeVisible();
 });
 
-test('acceptance check 12: signing in after deleting the account shows an empty app', async ({ openApp, backend, account }) => {
+test('acceptance check 12: signing in after deleting the account shows an empty app', async ({
+  openApp,
+  backend,
+  account,
+}) => {
   await createManualSeason(account.api, 2);
   const page = await openApp();
   await expect(page.getByText('Boston Celtics').first()).toBeVisible();

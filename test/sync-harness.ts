@@ -6,7 +6,13 @@ import { createStoreAdapters } from './memory-adapters';
 import { buildSyncResponse, seedAccount, startTestStore } from './test-store';
 
 export function buildSaleChanges(tickets, soldPriceCents) {
-  const sale = { soldPriceCents, feesCents: 0, platform: null, saleDate: null, isPayoutReceived: false };
+  const sale = {
+    soldPriceCents,
+    feesCents: 0,
+    platform: null,
+    saleDate: null,
+    isPayoutReceived: false,
+  };
   return { tickets: mapToChanges(tickets, (ticket) => markSold(ticket, sale)) };
 }
 
@@ -16,7 +22,13 @@ export function buildTicketChanges(tickets, values) {
 
 /** Returns a batch reply. `getResult` returns the overrides of an item's result. */
 export function buildBatchReply({ items }, getResult = (_item) => ({})) {
-  const results = items.map((item) => ({ id: item.id, result: 'applied', rejectedGroups: [], error: null, ...getResult(item) }));
+  const results = items.map((item) => ({
+    id: item.id,
+    result: 'applied',
+    rejectedGroups: [],
+    error: null,
+    ...getResult(item),
+  }));
   return { data: { results } };
 }
 
@@ -24,7 +36,10 @@ export function buildBatchReply({ items }, getResult = (_item) => ({})) {
  * Starts a store with a cached season. The device is offline, so only `syncNow` runs a cycle. The
  * server applies every write and pulls nothing, unless `replies` has a function for the route.
  */
-export async function startSyncHarness({ seasonData = buildSeasonData({ events: [{}, {}] }), ...storeOptions } = {}) {
+export async function startSyncHarness({
+  seasonData = buildSeasonData({ events: [{}, {}] }),
+  ...storeOptions
+} = {}) {
   const profile = buildProfile();
   const adapters = createStoreAdapters({ isConnected: false });
   const requests = [];
@@ -57,11 +72,15 @@ export async function startSyncHarness({ seasonData = buildSeasonData({ events: 
     sync: () => harness.store.actions.syncNow(),
     /** Runs a cycle whose pull returns `changes`. */
     pull(changes) {
-      replies['GET /sync'] = () => ({ data: buildSyncResponse({ cursor: 'cursor-2', ...changes }) });
+      replies['GET /sync'] = () => ({
+        data: buildSyncResponse({ cursor: 'cursor-2', ...changes }),
+      });
       return harness.sync();
     },
-    getSentTicketEdits: () => requests.filter(({ url }) => url === '/tickets').flatMap(({ body }) => body.items),
-    listKeys: (prefix) => [...adapters.keyValueStorage.entries.keys()].filter((key) => key.startsWith(prefix)),
+    getSentTicketEdits: () =>
+      requests.filter(({ url }) => url === '/tickets').flatMap(({ body }) => body.items),
+    listKeys: (prefix) =>
+      [...adapters.keyValueStorage.entries.keys()].filter((key) => key.startsWith(prefix)),
   };
   await harness.relaunch();
   return harness;

@@ -10,4 +10,3 @@ export function waitForState(store, predicate) {
     checkState();
   });
 }
-

@@ -24,7 +24,12 @@ function buildWeightedArbitrary(entries) {
 }
 
 const actionArbitrary = fc.record({
-  name: buildWeightedArbitrary(Object.keys(USER_ACTIONS).map((name) => [ACTION_WEIGHTS[name] ?? DEFAULT_ACTION_WEIGHT, fc.constant(name)])),
+  name: buildWeightedArbitrary(
+    Object.keys(USER_ACTIONS).map((name) => [
+      ACTION_WEIGHTS[name] ?? DEFAULT_ACTION_WEIGHT,
+      fc.constant(name),
+    ]),
+  ),
   eventIndex: fc.nat(5),
   ticketIndex: fc.nat(1),
 });
@@ -34,9 +39,22 @@ const stepArbitrary = buildWeightedArbitrary([
   [10, fc.record({ type: fc.constant('act'), action: actionArbitrary })],
   [3, fc.record({ type: fc.constant('sync') })],
   [3, fc.record({ type: fc.constantFrom('dropRequest', 'dropReply'), requestIndex: fc.nat(3) })],
-  [2, fc.record({ type: fc.constant('actDuringSync'), requestIndex: fc.nat(2), action: actionArbitrary })],
+  [
+    2,
+    fc.record({
+      type: fc.constant('actDuringSync'),
+      requestIndex: fc.nat(2),
+      action: actionArbitrary,
+    }),
+  ],
   [3, fc.record({ type: fc.constant('killDuringSync'), writeCount: fc.nat(6) })],
-  [1, fc.record({ type: fc.constant('skewClock'), skewMs: fc.integer({ min: -DAY_MS, max: DAY_MS }) })],
+  [
+    1,
+    fc.record({
+      type: fc.constant('skewClock'),
+      skewMs: fc.integer({ min: -DAY_MS, max: DAY_MS }),
+    }),
+  ],
 ]);
 
 const scenarioArbitrary = fc.record({
@@ -126,7 +144,8 @@ async function runScenario(backend, { clientCount, steps }) {
   };
 
   await syncAllClients();
-  for (const [clientIndex, step] of steps) await simulation.runStep(clients[clientIndex % clientCount], step);
+  for (const [clientIndex, step] of steps)
+    await simulation.runStep(clients[clientIndex % clientCount], step);
   // The first round sends every queue, and the second delivers the result to every client.
   await syncAllClients();
   await syncAllClients();
@@ -142,10 +161,20 @@ async function runScenario(backend, { clientCount, steps }) {
   expect(invalidEdits).toEqual([]);
 }
 
-test('clients converge and lose no sale through offline spells, lost replies and kills', async ({ backend }) => {
+test('clients converge and lose no sale through offline spells, lost replies and kills', async ({
+  backend,
+}) => {
   test.setTimeout(SEED_COUNT * SEED_TIMEOUT_MS);
   for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed++) {
-    const property = fc.asyncProperty(scenarioArbitrary, (scenario) => runScenario(backend, scenario));
-    await fc.assert(property, { seed, numRuns: 1, unbiased: true, endOnFailure: true, includeErrorInReport: true });
+    const property = fc.asyncProperty(scenarioArbitrary, (scenario) =>
+      runScenario(backend, scenario),
+    );
+    await fc.assert(property, {
+      seed,
+      numRuns: 1,
+      unbiased: true,
+      endOnFailure: true,
+      includeErrorInReport: true,
+    });
   }
 });

@@ -67,12 +67,19 @@ async function sellThroughCrash(client, crash) {
 async function expectRecovery({ editingClient, otherClient }) {
   const expectedPrices = editingClient.tickets.map((_, index) => FIRST_PRICE_CENTS + index);
   await expect
-    .poll(() => otherClient.tickets.map(({ soldPriceCents }) => soldPriceCents), { timeout: RECOVERY_TIMEOUT_MS })
+    .poll(() => otherClient.tickets.map(({ soldPriceCents }) => soldPriceCents), {
+      timeout: RECOVERY_TIMEOUT_MS,
+    })
     .toEqual(expectedPrices);
-  await expect.poll(() => editingClient.state).toMatchObject({ isOnline: true, pendingMutationCount: 0, rejectedEdits: [] });
+  await expect
+    .poll(() => editingClient.state)
+    .toMatchObject({ isOnline: true, pendingMutationCount: 0, rejectedEdits: [] });
 }
 
-test('killing the server during edits loses nothing, and both clients recover', async ({ backend, clients }) => {
+test('killing the server during edits loses nothing, and both clients recover', async ({
+  backend,
+  clients,
+}) => {
   await sellThroughCrash(clients.editingClient, () => backend.apiServer.stop('SIGKILL'));
 
   await backend.restartApiServer();
@@ -80,7 +87,10 @@ test('killing the server during edits loses nothing, and both clients recover', 
   await expectRecovery(clients);
 });
 
-test('crashing PostgreSQL during edits loses nothing, and both clients recover', async ({ cluster, clients }) => {
+test('crashing PostgreSQL during edits loses nothing, and both clients recover', async ({
+  cluster,
+  clients,
+}) => {
   await sellThroughCrash(clients.editingClient, cluster.crash);
 
   await cluster.start();

@@ -4,7 +4,15 @@ const SEATS = ['7', '8'];
 const DAY_MS = 86_400_000;
 
 export function buildEventValues(dayCount) {
-  return { startsAt: new Date(Date.now() + dayCount * DAY_MS).toISOString(), timeTbd: false, opponent: 'Denver Nuggets', opponentTeamId: null, isHome: true, venue: 'TD Garden', gameType: 'regular' };
+  return {
+    startsAt: new Date(Date.now() + dayCount * DAY_MS).toISOString(),
+    timeTbd: false,
+    opponent: 'Denver Nuggets',
+    opponentTeamId: null,
+    isHome: true,
+    venue: 'TD Garden',
+    gameType: 'regular',
+  };
 }
 
 /** Creates a season of upcoming manual events with two seats. Returns the events with their tickets. */
@@ -13,7 +21,16 @@ export async function createManualSeason(api, eventCount) {
   const updatedAt = new Date().toISOString();
   await api.sendRequest('POST', '/seasons', {
     id: seasonId,
-    season: { teamId: 'NBA-2', year: new Date().getFullYear(), section: '312', row: '4', seats: SEATS, packageCostCents: 400000, packageScope: 'home', includesPreseason: false },
+    season: {
+      teamId: 'NBA-2',
+      year: new Date().getFullYear(),
+      section: '312',
+      row: '4',
+      seats: SEATS,
+      packageCostCents: 400000,
+      packageScope: 'home',
+      includesPreseason: false,
+    },
   });
   const items = Array.from({ length: eventCount }, (_, index) => ({
     id: randomUUID(),

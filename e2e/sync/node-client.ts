@@ -26,7 +26,10 @@ export class NodeClient {
   private stopStore = () => {};
 
   /** With `isConnected` false there is no socket, and only `syncNow` runs a cycle. */
-  constructor(private readonly backend, private readonly isConnected) {}
+  constructor(
+    private readonly backend,
+    private readonly isConnected,
+  ) {}
 
   get state() {
     return this.store.state.getState();
@@ -44,7 +47,10 @@ export class NodeClient {
   async launch() {
     this.stop();
     this.isKilled = false;
-    this.adapters = createStoreAdapters({ storage: new MemoryStorage(this.storageEntries), isConnected: this.isConnected });
+    this.adapters = createStoreAdapters({
+      storage: new MemoryStorage(this.storageEntries),
+      isConnected: this.isConnected,
+    });
     this.store = createAppStore({
       apiUrl: this.backend.apiUrl,
       adapters: this.adapters,
@@ -62,7 +68,10 @@ export class NodeClient {
 
   async signIn(email) {
     await requestCode(this.store.apiClient, email);
-    await this.store.actions.signInWithCode({ email, code: this.backend.smtpServer.getLatestCode(email) });
+    await this.store.actions.signInWithCode({
+      email,
+      code: this.backend.smtpServer.getLatestCode(email),
+    });
     await this.store.actions.syncNow();
   }
 
@@ -80,7 +89,9 @@ export class NodeClient {
   }
 
   private async sendRequest(config) {
-    const response = this.isKilled ? undefined : await this.interceptRequest(config, () => sendHttpRequest(config));
+    const response = this.isKilled
+      ? undefined
+      : await this.interceptRequest(config, () => sendHttpRequest(config));
     if (!response) throw new AxiosError('Simulated network error', AxiosError.ERR_NETWORK, config);
     return response;
   }

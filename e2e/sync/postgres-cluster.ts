@@ -13,7 +13,10 @@ function readOutput(command, commandArguments) {
 /** PostgreSQL refuses to run as root. */
 function getClusterOwner() {
   if (process.getuid() !== 0) return { uid: process.getuid(), gid: process.getgid() };
-  return { uid: Number(readOutput('id', ['-u', 'postgres'])), gid: Number(readOutput('id', ['-g', 'postgres'])) };
+  return {
+    uid: Number(readOutput('id', ['-u', 'postgres'])),
+    gid: Number(readOutput('id', ['-g', 'postgres'])),
+  };
 }
 
 /** Starts a PostgreSQL cluster in a temporary directory, which a test is free to crash. */
@@ -25,7 +28,11 @@ export async function startPostgresCluster() {
   const port = await findFreePort();
 
   const runProgram = (name, programArguments) =>
-    promisify(execFile)(path.join(binaryDirectory, name), ['--pgdata', path.join(directory, 'data'), ...programArguments], { ...owner, cwd: directory });
+    promisify(execFile)(
+      path.join(binaryDirectory, name),
+      ['--pgdata', path.join(directory, 'data'), ...programArguments],
+      { ...owner, cwd: directory },
+    );
 
   let isRunning = false;
   const cluster = {
@@ -46,7 +53,15 @@ export async function startPostgresCluster() {
     },
   };
 
-  await runProgram('initdb', ['--username', 'postgres', '--auth', 'trust', '--encoding', 'UTF8', '--no-sync']);
+  await runProgram('initdb', [
+    '--username',
+    'postgres',
+    '--auth',
+    'trust',
+    '--encoding',
+    'UTF8',
+    '--no-sync',
+  ]);
   await cluster.start();
   return cluster;
 }

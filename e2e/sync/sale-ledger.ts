@@ -1,5 +1,9 @@
 function getSales(tickets) {
-  return new Map(tickets.filter(({ status }) => status === 'sold').map(({ id, soldPriceCents }) => [id, `${id} at ${soldPriceCents}`]));
+  return new Map(
+    tickets
+      .filter(({ status }) => status === 'sold')
+      .map(({ id, soldPriceCents }) => [id, `${id} at ${soldPriceCents}`]),
+  );
 }
 
 /** Follows each sale, identified by its ticket and its unique price, on the clients and the server. */
@@ -30,7 +34,10 @@ export class SaleLedger {
     for (const [ticketId, sale] of this.storedSales) {
       if (storedSales.has(ticketId) || seasons.length === 0) continue;
       const wasSeen = this.dismissedSales.some(
-        (dismissed) => dismissed.client === client && dismissed.ticketId === ticketId && this.everStoredSales.has(dismissed.sale),
+        (dismissed) =>
+          dismissed.client === client &&
+          dismissed.ticketId === ticketId &&
+          this.everStoredSales.has(dismissed.sale),
       );
       if (!wasSeen) this.unseenRemovedSales.push(sale);
     }
@@ -43,9 +50,12 @@ export class SaleLedger {
     return this.acknowledgedSales
       .filter(({ client, sale }) => {
         const isReported = client.state.rejectedEdits.some(
-          ({ operation }) => `${operation.id} at ${operation.groups?.statusDetails?.soldPriceCents}` === sale,
+          ({ operation }) =>
+            `${operation.id} at ${operation.groups?.statusDetails?.soldPriceCents}` === sale,
         );
-        const isDismissed = this.dismissedSales.some((dismissed) => dismissed.client === client && dismissed.sale === sale);
+        const isDismissed = this.dismissedSales.some(
+          (dismissed) => dismissed.client === client && dismissed.sale === sale,
+        );
         return !this.everStoredSales.has(sale) && !isReported && !isDismissed;
       })
       .map(({ sale }) => sale);

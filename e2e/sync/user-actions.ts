@@ -6,7 +6,9 @@ import { buildEventValues } from './manual-season';
 export function sellTickets(client, tickets, firstPriceCents) {
   const sale = { feesCents: 0, platform: null, saleDate: null, isPayoutReceived: false };
   return client.store.actions.saveChanges({
-    tickets: mapToChanges(tickets, (ticket, index) => markSold(ticket, { ...sale, soldPriceCents: firstPriceCents + index })),
+    tickets: mapToChanges(tickets, (ticket, index) =>
+      markSold(ticket, { ...sale, soldPriceCents: firstPriceCents + index }),
+    ),
   });
 }
 
@@ -21,30 +23,61 @@ function saveTickets(client, tickets, updateTicket) {
 export const USER_ACTIONS = {
   sellTicket: ({ client, ticket, amount }) => ticket && sellTickets(client, [ticket], amount),
   sellEvent: ({ client, event, amount }) => event && sellTickets(client, event.tickets, amount),
-  listTicket: ({ client, ticket, amount }) => ticket && saveTickets(client, [ticket], () => markListed(ticket, amount, null)),
+  listTicket: ({ client, ticket, amount }) =>
+    ticket && saveTickets(client, [ticket], () => markListed(ticket, amount, null)),
   giveTicket: ({ client, ticket }) => ticket && saveTickets(client, [ticket], markGiven),
   clearTicket: ({ client, ticket }) => ticket && saveTickets(client, [ticket], markHeld),
-  editNote: ({ client, ticket, amount }) => ticket && saveTickets(client, [ticket], () => ({ ...ticket, buyerNote: `Note ${amount}` })),
-  markAllPaid: ({ client }) => saveTickets(client, client.tickets, (ticket) => ({ ...ticket, isPayoutReceived: ticket.status === 'sold' })),
-  applyFaceValueToAll: ({ client, amount }) => saveTickets(client, client.tickets, (ticket) => ({ ...ticket, faceValueCents: amount })),
+  editNote: ({ client, ticket, amount }) =>
+    ticket && saveTickets(client, [ticket], () => ({ ...ticket, buyerNote: `Note ${amount}` })),
+  markAllPaid: ({ client }) =>
+    saveTickets(client, client.tickets, (ticket) => ({
+      ...ticket,
+      isPayoutReceived: ticket.status === 'sold',
+    })),
+  applyFaceValueToAll: ({ client, amount }) =>
+    saveTickets(client, client.tickets, (ticket) => ({ ...ticket, faceValueCents: amount })),
   editEvent: ({ client, event, amount }) =>
     event &&
     client.store.actions.saveChanges({
-      events: [{ before: event, after: { ...event, ...buildEventValues(amount), purchaseType: 'separate', purchaseCostCents: amount } }],
+      events: [
+        {
+          before: event,
+          after: {
+            ...event,
+            ...buildEventValues(amount),
+            purchaseType: 'separate',
+            purchaseCostCents: amount,
+          },
+        },
+      ],
     }),
   editSeason: ({ client, season, amount }) =>
     season &&
     client.store.actions.saveChanges({
-      seasons: [{ before: season, after: { ...season, faceValueCents: amount, netCostOn: !season.netCostOn } }],
+      seasons: [
+        {
+          before: season,
+          after: { ...season, faceValueCents: amount, netCostOn: !season.netCostOn },
+        },
+      ],
     }),
   editProfile: ({ client, amount }) => {
     const { profile } = client.state.data;
-    return client.store.actions.saveChanges({ profile: { before: profile, after: { ...profile, reminderHours: 1 + (amount % 168) } } });
+    return client.store.actions.saveChanges({
+      profile: { before: profile, after: { ...profile, reminderHours: 1 + (amount % 168) } },
+    });
   },
   createEvent: ({ client, season, amount }) =>
-    season && client.store.actions.createEvent({ seasonId: season.id, ...buildEventValues(amount), purchaseType: 'package', purchaseCostCents: null }),
+    season &&
+    client.store.actions.createEvent({
+      seasonId: season.id,
+      ...buildEventValues(amount),
+      purchaseType: 'package',
+      purchaseCostCents: null,
+    }),
   createTicket: ({ client, season, event }) => {
-    const freeSeat = event && season.seats.find((seat) => !event.tickets.some((ticket) => ticket.seat === seat));
+    const freeSeat =
+      event && season.seats.find((seat) => !event.tickets.some((ticket) => ticket.seat === seat));
     return freeSeat && client.store.actions.createTicket(event.id, freeSeat);
   },
   deleteTicket: ({ client, ticket }) => ticket && client.store.actions.deleteTicket(ticket),

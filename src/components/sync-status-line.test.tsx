@@ -9,7 +9,10 @@ const seasonData = buildSeasonData();
 const [{ tickets }] = seasonData.events;
 
 async function renderFrame(handleRequest) {
-  const { store } = await renderScreen(() => <SyncStatusFrame />, { seasons: [seasonData], handleRequest });
+  const { store } = await renderScreen(() => <SyncStatusFrame />, {
+    seasons: [seasonData],
+    handleRequest,
+  });
   return store;
 }
 
@@ -31,13 +34,16 @@ afterEach(() => jest.useRealTimers());
 it('counts the changes that wait while offline', async () => {
   const { actions } = await renderFrame();
 
-  for (const ticket of tickets) await act(() => actions.saveChanges(buildSaleChanges([ticket], 100)));
+  for (const ticket of tickets)
+    await act(() => actions.saveChanges(buildSaleChanges([ticket], 100)));
 
   expect(screen.getByText('Offline, 2 changes waiting')).toBeOnTheScreen();
 });
 
 it('shows a change that waits online only after a delay', async () => {
-  const { actions } = await renderFrame(({ url }) => (url === '/tickets' ? new Promise(() => {}) : undefined));
+  const { actions } = await renderFrame(({ url }) =>
+    url === '/tickets' ? new Promise(() => {}) : undefined,
+  );
   jest.useFakeTimers();
 
   await act(() => actions.saveChanges(buildSaleChanges(tickets, 100)));
@@ -51,7 +57,11 @@ it('shows the seats, values and reason of a rejected edit', async () => {
   await renderRejectedSale();
 
   expect(await screen.findByText('vs Denver Nuggets · Jan 18 · Seats 7–8')).toBeOnTheScreen();
-  expect(screen.getByText('Sold for $120.00 · Fees $15.00 · StubHub · Sale date Jan 8 · Note: Will call')).toBeOnTheScreen();
+  expect(
+    screen.getByText(
+      'Sold for $120.00 · Fees $15.00 · StubHub · Sale date Jan 8 · Note: Will call',
+    ),
+  ).toBeOnTheScreen();
   expect(screen.getByText('It was deleted on another phone.')).toBeOnTheScreen();
 });
 

@@ -1,12 +1,18 @@
 import { buildSale, buildSeasonData } from '../../test/fixtures';
-import { buildBatchReply, buildSaleChanges, buildTicketChanges, startSyncHarness } from '../../test/sync-harness';
+import {
+  buildBatchReply,
+  buildSaleChanges,
+  buildTicketChanges,
+  startSyncHarness,
+} from '../../test/sync-harness';
 import { buildFullSyncResponse } from '../../test/test-store';
 
 const ERROR_BODY = { code: 'failure', message: 'The reason.' };
 
 function recordWrittenKeys(harness) {
   const keys = [];
-  harness.adapters.keyValueStorage.beforeWrite = (key) => keys.push(key.replace(`/v1/${harness.profile.id}`, ''));
+  harness.adapters.keyValueStorage.beforeWrite = (key) =>
+    keys.push(key.replace(`/v1/${harness.profile.id}`, ''));
   return keys;
 }
 
@@ -14,7 +20,9 @@ function recordWrittenKeys(harness) {
 function rejectSale(harness, soldPriceCents) {
   harness.replies['PUT /tickets'] = ({ body }) =>
     buildBatchReply(body, (item) =>
-      item.statusDetails?.soldPriceCents === soldPriceCents ? { result: 'superseded', rejectedGroups: ['statusDetails'] } : {},
+      item.statusDetails?.soldPriceCents === soldPriceCents
+        ? { result: 'superseded', rejectedGroups: ['statusDetails'] }
+        : {},
     );
 }
 
@@ -26,7 +34,12 @@ describe('cache', () => {
     await harness.save(buildSaleChanges([harness.getTicket()], 12000));
     await harness.pull({ tickets: [harness.getTicket()], profile: { ...harness.profile } });
 
-    expect(writtenKeys).toEqual(['queue/mutation/0', `cache/event/${harness.getEvent().id}`, 'cache/cursor', 'queue/mutation/0']);
+    expect(writtenKeys).toEqual([
+      'queue/mutation/0',
+      `cache/event/${harness.getEvent().id}`,
+      'cache/cursor',
+      'queue/mutation/0',
+    ]);
   });
 
   it('writes nothing for a pull without changes', async () => {
@@ -39,7 +52,12 @@ describe('cache', () => {
   });
 
   it('restores every field of a ticket', async () => {
-    const sale = buildSale(0, { feesCents: 1, faceValueCents: 0, platform: 'StubHub', buyerNote: '' });
+    const sale = buildSale(0, {
+      feesCents: 1,
+      faceValueCents: 0,
+      platform: 'StubHub',
+      buyerNote: '',
+    });
     const seasonData = buildSeasonData({ events: [{ tickets: [sale, { attended: true }] }] });
 
     const harness = await startSyncHarness({ seasonData });
@@ -50,7 +68,9 @@ describe('cache', () => {
   it('removes a season’s events with its tombstone', async () => {
     const harness = await startSyncHarness();
 
-    await harness.pull({ tombstones: [{ entityType: 'season', entityId: harness.getSeasonData().season.id }] });
+    await harness.pull({
+      tombstones: [{ entityType: 'season', entityId: harness.getSeasonData().season.id }],
+    });
 
     expect(harness.listKeys('cache/').filter((key) => /\/(event|season)\//.test(key))).toEqual([]);
   });
@@ -106,12 +126,15 @@ describe('queue', () => {
   it('sends more than ten stored mutations in order', async () => {
     const harness = await startSyncHarness();
     const amounts = Array.from({ length: 12 }, (_, index) => index);
-    for (const faceValueCents of amounts) await harness.save(buildTicketChanges([harness.getTicket()], { faceValueCents }));
+    for (const faceValueCents of amounts)
+      await harness.save(buildTicketChanges([harness.getTicket()], { faceValueCents }));
 
     await harness.relaunch();
     await harness.sync();
 
-    expect(harness.getSentTicketEdits().map((edit) => edit.faceValue.faceValueCents)).toEqual(amounts);
+    expect(harness.getSentTicketEdits().map((edit) => edit.faceValue.faceValueCents)).toEqual(
+      amounts,
+    );
   });
 });
 
@@ -119,7 +142,9 @@ describe('rejected edits', () => {
   it('keeps the rejected groups across a relaunch', async () => {
     const harness = await startSyncHarness();
     rejectSale(harness, 12000);
-    await harness.save(buildTicketChanges([harness.getTicket()], { ...buildSale(12000), faceValueCents: 8000 }));
+    await harness.save(
+      buildTicketChanges([harness.getTicket()], { ...buildSale(12000), faceValueCents: 8000 }),
+    );
 
     await harness.sync();
     await harness.relaunch();
@@ -141,7 +166,9 @@ describe('rejected edits', () => {
     await harness.store.actions.dismissRejectedEdits(shownEdits);
     await harness.relaunch();
 
-    expect(harness.getState().rejectedEdits).toMatchObject([{ operation: { subject: { seat: '8' } } }]);
+    expect(harness.getState().rejectedEdits).toMatchObject([
+      { operation: { subject: { seat: '8' } } },
+    ]);
   });
 
   it('restores an event whose deletion conflicts', async () => {

@@ -4,7 +4,17 @@ import { markHeld } from '@/domain/ticket-status';
 import { buildSale, buildSeasonData } from '../../test/fixtures';
 import { buildSaleChanges, buildTicketChanges, startSyncHarness } from '../../test/sync-harness';
 
-const NEW_EVENT = { startsAt: '2026-12-01T00:00:00.000Z', timeTbd: false, opponent: 'Miami Heat', opponentTeamId: null, isHome: true, venue: null, gameType: 'post', purchaseType: 'separate', purchaseCostCents: 30000 };
+const NEW_EVENT = {
+  startsAt: '2026-12-01T00:00:00.000Z',
+  timeTbd: false,
+  opponent: 'Miami Heat',
+  opponentTeamId: null,
+  isHome: true,
+  venue: null,
+  gameType: 'post',
+  purchaseType: 'separate',
+  purchaseCostCents: 30000,
+};
 
 describe('saveChanges', () => {
   it('shows an offline edit after a relaunch', async () => {
@@ -22,7 +32,9 @@ describe('saveChanges', () => {
       throw new Error('disk full');
     };
 
-    await expect(harness.save(buildSaleChanges([harness.getTicket()], 12000))).rejects.toThrow('disk full');
+    await expect(harness.save(buildSaleChanges([harness.getTicket()], 12000))).rejects.toThrow(
+      'disk full',
+    );
 
     expect(harness.getTicket().status).toBe('held');
   });
@@ -34,7 +46,10 @@ describe('saveChanges', () => {
     await harness.sync();
 
     expect(harness.getSentTicketEdits()).toEqual([
-      { id: harness.getTicket().id, faceValue: { faceValueCents: 8000, updatedAt: expect.any(String) } },
+      {
+        id: harness.getTicket().id,
+        faceValue: { faceValueCents: 8000, updatedAt: expect.any(String) },
+      },
     ]);
   });
 
@@ -84,12 +99,18 @@ describe('saveChanges', () => {
   it('stores a bulk edit with maximum-length notes as one change, in entries under 2 MB', async () => {
     const seats = Array.from({ length: 20 }, (_, index) => String(7 + index));
     const events = Array.from({ length: 162 }, () => ({ tickets: seats.map(() => ({})) }));
-    const harness = await startSyncHarness({ seasonData: buildSeasonData({ season: { seats }, events }) });
+    const harness = await startSyncHarness({
+      seasonData: buildSeasonData({ season: { seats }, events }),
+    });
     const tickets = harness.getSeasonData().events.flatMap((event) => event.tickets);
 
-    await harness.save(buildTicketChanges(tickets, { faceValueCents: 8000, buyerNote: '券'.repeat(2000) }));
+    await harness.save(
+      buildTicketChanges(tickets, { faceValueCents: 8000, buyerNote: '券'.repeat(2000) }),
+    );
 
-    const byteCounts = [...harness.adapters.keyValueStorage.entries.values()].map((json) => Buffer.byteLength(json));
+    const byteCounts = [...harness.adapters.keyValueStorage.entries.values()].map((json) =>
+      Buffer.byteLength(json),
+    );
     expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
     expect(harness.getState().pendingMutationCount).toBe(1);
   });
@@ -108,7 +129,9 @@ describe('timestamps', () => {
 
   it('stamps an edit later than the known timestamp of its group', async () => {
     const harness = await startSyncHarness();
-    await harness.pull({ tickets: [{ ...harness.getTicket(), faceValueUpdatedAt: '2099-01-01T00:00:00Z' }] });
+    await harness.pull({
+      tickets: [{ ...harness.getTicket(), faceValueUpdatedAt: '2099-01-01T00:00:00Z' }],
+    });
 
     await harness.save(buildTicketChanges([harness.getTicket()], { faceValueCents: 8000 }));
 
@@ -131,7 +154,9 @@ describe('undo', () => {
 
   it('skips a field group that has changed since', async () => {
     const harness = await startSyncHarness();
-    const undoChanges = await harness.save(buildTicketChanges([harness.getTicket()], { faceValueCents: 8000, buyerNote: 'Aisle' }));
+    const undoChanges = await harness.save(
+      buildTicketChanges([harness.getTicket()], { faceValueCents: 8000, buyerNote: 'Aisle' }),
+    );
     await harness.save(buildTicketChanges([harness.getTicket()], { faceValueCents: 9000 }));
 
     await undoChanges();
@@ -141,8 +166,12 @@ describe('undo', () => {
 
   it('restores a cleared sale with its payout', async () => {
     const sale = buildSale(12000, { isPayoutReceived: true });
-    const harness = await startSyncHarness({ seasonData: buildSeasonData({ events: [{ tickets: [sale] }] }) });
-    const undoChanges = await harness.save({ tickets: mapToChanges([harness.getTicket()], markHeld) });
+    const harness = await startSyncHarness({
+      seasonData: buildSeasonData({ events: [{ tickets: [sale] }] }),
+    });
+    const undoChanges = await harness.save({
+      tickets: mapToChanges([harness.getTicket()], markHeld),
+    });
 
     await undoChanges();
 
@@ -152,7 +181,9 @@ describe('undo', () => {
   it('restores a start time that the server has echoed without milliseconds', async () => {
     const harness = await startSyncHarness();
     const { tickets: _tickets, ...event } = harness.getEvent();
-    const undoChanges = await harness.save({ events: [{ before: event, after: { ...event, startsAt: '2027-01-01T00:00:00.000Z' } }] });
+    const undoChanges = await harness.save({
+      events: [{ before: event, after: { ...event, startsAt: '2027-01-01T00:00:00.000Z' } }],
+    });
     await harness.pull({ events: [{ ...event, startsAt: '2027-01-01T00:00:00Z' }] });
 
     await undoChanges();
@@ -166,13 +197,19 @@ describe('creating and deleting', () => {
     const seasonData = buildSeasonData({ season: { faceValueCents: 5000 } });
     const harness = await startSyncHarness({ seasonData });
 
-    const id = await harness.store.actions.createEvent({ ...NEW_EVENT, seasonId: seasonData.season.id });
+    const id = await harness.store.actions.createEvent({
+      ...NEW_EVENT,
+      seasonId: seasonData.season.id,
+    });
 
     expect(harness.getEvent()).toMatchObject({
       ...NEW_EVENT,
       id,
       manual: true,
-      tickets: [{ seat: '7', faceValueCents: 5000 }, { seat: '8', faceValueCents: 5000 }],
+      tickets: [
+        { seat: '7', faceValueCents: 5000 },
+        { seat: '8', faceValueCents: 5000 },
+      ],
     });
   });
 
@@ -186,12 +223,18 @@ describe('creating and deleting', () => {
   });
 
   it('deletes an event with the ids of the sales that the user saw', async () => {
-    const harness = await startSyncHarness({ seasonData: buildSeasonData({ events: [{ tickets: [{}, buildSale(100)] }] }) });
+    const harness = await startSyncHarness({
+      seasonData: buildSeasonData({ events: [{ tickets: [{}, buildSale(100)] }] }),
+    });
     const event = harness.getEvent();
 
     await harness.store.actions.deleteEvent(event);
     await harness.sync();
 
-    expect(harness.requests[0]).toMatchObject({ method: 'DELETE', url: `/events/${event.id}`, body: { expectedSoldTicketIds: [event.tickets[1].id] } });
+    expect(harness.requests[0]).toMatchObject({
+      method: 'DELETE',
+      url: `/events/${event.id}`,
+      body: { expectedSoldTicketIds: [event.tickets[1].id] },
+    });
   });
 });

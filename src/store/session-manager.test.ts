@@ -40,7 +40,10 @@ describe('launch', () => {
 
     await harness.relaunch();
 
-    expect(harness.getState().preferences).toMatchObject({ isPushEnabled: false, hasDeclinedPushPrompt: false });
+    expect(harness.getState().preferences).toMatchObject({
+      isPushEnabled: false,
+      hasDeclinedPushPrompt: false,
+    });
   });
 
   it('marks a session as new only in the launch that signed in', async () => {
@@ -103,7 +106,9 @@ describe('a 401', () => {
     await signIn(harness, harness.profile);
     await harness.sync();
 
-    expect(harness.getSentTicketEdits()).toMatchObject([{ statusDetails: { soldPriceCents: 12000 } }]);
+    expect(harness.getSentTicketEdits()).toMatchObject([
+      { statusDetails: { soldPriceCents: 12000 } },
+    ]);
   });
 
   it('does not send the queue as another account', async () => {
@@ -125,7 +130,11 @@ describe('a 401', () => {
       return { data: { token: 'new-token', profile: harness.profile } };
     };
 
-    await actions.signInWithCode({ email: harness.profile.email, code: '123456', password: 'password' });
+    await actions.signInWithCode({
+      email: harness.profile.email,
+      code: '123456',
+      password: 'password',
+    });
     await harness.sync();
 
     expect(harness.getState().sessionStatus).toBe('signedIn');

@@ -4,7 +4,12 @@ import { createApiClient } from './api-client';
 import { getErrorCode, getErrorMessage, isPermanentError } from './api-error';
 
 function createClient(httpAdapter, onUnauthorized = jest.fn()) {
-  return createApiClient({ apiUrl: 'https://api.homestand.test', getToken: () => 'token-1', httpAdapter, onUnauthorized });
+  return createApiClient({
+    apiUrl: 'https://api.homestand.test',
+    getToken: () => 'token-1',
+    httpAdapter,
+    onUnauthorized,
+  });
 }
 
 function buildHttpError(status, data, config) {
@@ -20,7 +25,10 @@ describe('createApiClient', () => {
 
   it('reports the token of a request that is answered with 401', async () => {
     const onUnauthorized = jest.fn();
-    const client = createClient((config) => Promise.reject(buildHttpError(401, {}, config)), onUnauthorized);
+    const client = createClient(
+      (config) => Promise.reject(buildHttpError(401, {}, config)),
+      onUnauthorized,
+    );
 
     await expect(client.get('/sync')).rejects.toThrow();
 
@@ -41,12 +49,24 @@ describe('getErrorMessage', () => {
 });
 
 it('returns the code of an error body', () => {
-  expect(getErrorCode(buildHttpError(422, { code: 'scheduleNotPublished', message: '' }))).toBe('scheduleNotPublished');
+  expect(getErrorCode(buildHttpError(422, { code: 'scheduleNotPublished', message: '' }))).toBe(
+    'scheduleNotPublished',
+  );
 });
 
 describe('isPermanentError', () => {
-  it.each([[401, false], [404, true], [408, false], [409, true], [422, true], [429, false], [500, false]])('for status %i is %s', (status, expected) => {
-    expect(isPermanentError(buildHttpError(status, { code: 'code', message: 'message' }))).toBe(expected);
+  it.each([
+    [401, false],
+    [404, true],
+    [408, false],
+    [409, true],
+    [422, true],
+    [429, false],
+    [500, false],
+  ])('for status %i is %s', (status, expected) => {
+    expect(isPermanentError(buildHttpError(status, { code: 'code', message: 'message' }))).toBe(
+      expected,
+    );
   });
 
   it('is false for a 404 that did not come from the API', () => {

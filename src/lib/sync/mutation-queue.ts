@@ -51,6 +51,12 @@ export class MutationQueue {
     this.nextSequence = (mutations.at(-1)?.sequence ?? -1) + 1;
   }
 
+  listOperationsAfter(mutation: Mutation): Operation[] {
+    return this.mutations
+      .filter(({ sequence }) => sequence > mutation.sequence)
+      .flatMap(({ operations }) => operations);
+  }
+
   /** Appends the operations of one user action. */
   async enqueue(operations: Operation[]): Promise<void> {
     const actionId = this.generateId();
@@ -71,7 +77,7 @@ export class MutationQueue {
   ): Promise<void> {
     const earlierMutations = this.mutations.filter(({ sequence }) => sequence < mutation.sequence);
     const laterMutations = this.mutations.filter(({ sequence }) => sequence > mutation.sequence);
-    const laterOperations = laterMutations.flatMap(({ operations }) => operations);
+    const laterOperations = this.listOperationsAfter(mutation);
     const reportedEdits = selectReportedEdits(rejections, laterOperations, snapshot);
     const rebasedMutations = rebaseMutations(laterMutations, rejections);
     const appliedMutation = removeRejectedEdits(mutation, rejections);

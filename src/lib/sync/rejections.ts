@@ -57,8 +57,7 @@ export function selectReportedEdits(
   );
   return rejections.flatMap((rejection) => {
     const { operation, outcome, message, groupNames } = rejection;
-    const isDeletedLater = getRowPath(operation, snapshot).some((id) => deletedIds.has(id));
-    if (outcome === 'deleted' && isDeletedLater) return [];
+    if (getRowPath(operation, snapshot).some((id) => deletedIds.has(id))) return [];
     if (!groupNames || !isEditOperation(operation)) return { operation, outcome, message };
     const laterEdits = laterEditsById.get(operation.id) ?? [];
     return filterGroups(

@@ -10,6 +10,7 @@ import { EMPTY_PROJECTION, projectSnapshot } from './projection';
 import { sendOperations } from './send-operations';
 import { createSerialExecutor } from './serial-executor';
 import { applyPull, EMPTY_SNAPSHOT, type Snapshot } from './snapshot';
+import { backdateWithdrawnSales } from './withdrawn-sales';
 
 /** A smaller change of the clock offset is network jitter, and not worth a storage write. */
 const CLOCK_TOLERANCE_MS = 1000;
@@ -100,7 +101,9 @@ export class Replica {
     for (;;) {
       const mutation = this.findUnsentMutation();
       if (!mutation) return;
-      const rejections = await sendOperations(api, mutation.operations);
+      const laterOperations = this.options.queue.listOperationsAfter(mutation);
+      const operations = backdateWithdrawnSales(mutation.operations, laterOperations);
+      const rejections = await sendOperations(api, operations);
       if (rejections.length > 0) {
         await this.writeQueue((queue) =>
           queue.recordRejections(mutation, rejections, this.serverSnapshot),

@@ -10,8 +10,18 @@ function openSocket() {
     sockets.push({ url, listeners, addEventListener, send: jest.fn(), close: jest.fn() });
     return sockets.at(-1);
   }
-  const options = { apiUrl: 'https://api.homestand.test/', getToken: () => 'token-1', createSocket, onUnauthorized };
-  return { sockets, requestSync, onUnauthorized, closeSocket: openSyncSocket(options, requestSync) };
+  const options = {
+    apiUrl: 'https://api.homestand.test/',
+    getToken: () => 'token-1',
+    createSocket,
+    onUnauthorized,
+  };
+  return {
+    sockets,
+    requestSync,
+    onUnauthorized,
+    closeSocket: openSyncSocket(options, requestSync),
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -119,7 +119,10 @@ it('resets a forgotten password by sending the new one with the code', async () 
 
   await enterText('Code', '123456');
 
-  expect(requests.at(-1)).toEqual({ url: '/auth/verify', body: { email: EMAIL, code: '123456', password: 'long enough' } });
+  expect(requests.at(-1)).toEqual({
+    url: '/auth/verify',
+    body: { email: EMAIL, code: '123456', password: 'long enough' },
+  });
 });
 
 it('keeps the address when going back a step', async () => {
