@@ -8,11 +8,13 @@ import type { AuthFailure } from './use-auth-request';
 export function FailureBanner({ failure }: { failure: AuthFailure | null }): ReactElement | null {
   if (!failure || failure.isInvalidInput) return null;
   const { message, retry } = failure;
+  const [firstSentence, ...otherSentences] = message.split('. ');
   return (
     <Banner
       tone="error"
       icon="alert-circle"
-      title={message}
+      title={firstSentence ?? message}
+      message={otherSentences.join('. ')}
       action={retry && { label: 'Retry', onPress: retry }}
     />
   );

@@ -24,7 +24,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
           <AppText variant="overline" color="white" className="opacity-80">
             Signed in as
           </AppText>
-          <AppText variant="bodyStrong" color="white" className="text-[17px] leading-[23px]">
+          <AppText variant="bodyStrong" color="white">
             {profile.email}
           </AppText>
         </View>

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BrandMark } from '@/components/brand-mark';
 import { AppText } from '@/components/ui/app-text';
@@ -9,13 +9,15 @@ import { Touchable } from '@/components/ui/touchable';
 import { darkenColor } from '@/lib/team-color';
 import { fixedColors } from '@/lib/theme';
 
+const SHORT_WINDOW_HEIGHT = 700;
 const GRADIENT_COLORS = [fixedColors.brandNavy, darkenColor(fixedColors.brandNavy, 0.62)] as const;
 
 /** With `onBack`, the header is compact, which leaves room for a form above the keyboard. */
 export function SignInHero({ onBack }: { onBack?: () => void }): ReactElement {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View className="bg-brandNavy">
-      <LinearGradient colors={GRADIENT_COLORS} style={StyleSheet.absoluteFill} />
+      {!onBack && <LinearGradient colors={GRADIENT_COLORS} style={StyleSheet.absoluteFill} />}
       {onBack ? (
         <View className="flex-row items-center gap-3 py-4 pl-2.5 pr-6">
           <Touchable
@@ -31,7 +33,7 @@ export function SignInHero({ onBack }: { onBack?: () => void }): ReactElement {
           </AppText>
         </View>
       ) : (
-        <View className="px-6 pb-9 pt-14">
+        <View className={isShortWindow ? 'p-6 pt-3' : 'px-6 pb-9 pt-14'}>
           <BrandMark />
           <AppText
             role="heading"
