@@ -1,4 +1,4 @@
-import axios, { AxiosError } from 'axios';
+import { AxiosError, getAdapter } from 'axios';
 import WebSocket from 'ws';
 
 import { requestCode } from '@/lib/api/auth';
@@ -7,7 +7,7 @@ import { createAppStore } from '@/store/create-app-store';
 import { createStoreAdapters, MemoryStorage } from '../../test/memory-adapters';
 import { waitForState } from '../../test/wait-for-state';
 
-const sendHttpRequest = axios.getAdapter('http');
+const sendHttpRequest = getAdapter('http');
 
 export class SimulatedKillError extends Error {}
 

@@ -22,7 +22,7 @@ export function createSyncApi(client: AxiosInstance, signal: AbortSignal): SyncA
       return (await client.get<SyncResponse>('/sync', { params: { since: cursor }, signal })).data;
     },
     async putBatch(path, items) {
-      const response = await client.put<{ results: EditResult[] }>(path, { items }, { signal });
+      const response = await client.put<Schemas['BatchResponse']>(path, { items }, { signal });
       return response.data.results;
     },
     async putRow(path, edit) {

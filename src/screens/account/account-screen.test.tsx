@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { AccountScreen } from './account-screen';
 import { buildProfile, buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
 
-import { AccountScreen } from './account-screen';
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
