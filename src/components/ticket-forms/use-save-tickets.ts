@@ -85,7 +85,11 @@ export function useSaveTickets(): TicketSaver {
     saveTicketsWithPrompts: async (changeSet, message, options) => {
       if (!(await confirmAttendedSale(changeSet))) return false;
       const answeredChangeSet = await promptForFaceValue(changeSet, options);
-      return answeredChangeSet !== null && saveTickets(answeredChangeSet, message);
+      if (answeredChangeSet === null) return false;
+      return saveTickets(
+        answeredChangeSet,
+        answeredChangeSet === changeSet ? message : `${message} Face value applied.`,
+      );
     },
   };
 }

@@ -59,6 +59,12 @@ export const UNLIST: BulkAction = {
   outcome: 'unlisted',
 };
 
+export const MARK_PAYOUT_RECEIVED: BulkAction = {
+  sourceStatuses: ['sold'],
+  updateTicket: (ticket) => ({ ...ticket, isPayoutReceived: true }),
+  outcome: 'marked paid out',
+};
+
 /** Formats as `Seats 7–8` for tickets of one event, and otherwise as `12 tickets`. */
 export function formatTickets(tickets: readonly Ticket[]): string {
   const isSingleEvent = new Set(tickets.map(({ eventId }) => eventId)).size === 1;

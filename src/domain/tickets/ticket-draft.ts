@@ -2,6 +2,7 @@ import type { SeasonData, Ticket, TicketStatus } from '../models';
 import { formatAmountInput } from '../money';
 import {
   type FieldErrors,
+  findInvalidField,
   getAmountError,
   readAmountCents,
   readOptionalText,
@@ -100,4 +101,13 @@ export function buildTicket(ticket: Ticket, draft: TicketDraft): Ticket {
     isAttendancePlanned: status === 'held' && draft.isAttendancePlanned,
     attended: (status === 'held' || status === 'given') && draft.attended,
   };
+}
+
+/** Whether discarding `draft` would lose input, valid or not. */
+export function hasDraftChanges(ticket: Ticket, draft: TicketDraft): boolean {
+  return (
+    draft.purchaseCostText !== '' ||
+    findInvalidField(validateTicketDraft(draft)) !== undefined ||
+    JSON.stringify(buildTicket(ticket, draft)) !== JSON.stringify(ticket)
+  );
 }

@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { StatusPill } from '@/components/status-pill';
+import { AppText } from '@/components/ui/app-text';
+import { Divider } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ROW_CLASSES } from '@/components/ui/list-row';
+import { showToast } from '@/components/ui/overlay-store';
+import { Touchable } from '@/components/ui/touchable';
+import { STATUS_LABELS } from '@/domain/labels';
+import type { EventWithTickets, SeasonData, Ticket } from '@/domain/models';
+import { getDisplayStatus } from '@/domain/ticket-status';
+import { summarizeTicket } from '@/domain/tickets/ticket-summary';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { mergeClassNames } from '@/lib/class-names';
+import { useAppActions } from '@/store/app-context';
+
+function SeatTile({ seat, isDeleted }: { seat: string; isDeleted?: boolean }): ReactElement {
+  return (
+    <View
+      className={mergeClassNames(
+        'min-h-[38px] min-w-[38px] max-w-[30%] items-center justify-center rounded-[11px] px-1.5',
+        isDeleted ? 'border border-dashed border-muted' : 'bg-primary/12',
+      )}
+    >
+      <AppText variant="bodyStrong" color={isDeleted ? 'muted' : 'primary'} numberOfLines={1}>
+        {seat}
+      </AppText>
+    </View>
+  );
+}
+
+interface TicketRowProps {
+  seasonData: SeasonData;
+  ticket: Ticket;
+}
+
+function TicketRow({ seasonData, ticket }: TicketRowProps): ReactElement {
+  const navigation = useNavigation();
+  const status = getDisplayStatus(ticket);
+  const { price, detail, profit } = summarizeTicket(seasonData, ticket);
+  const label = [`Seat ${ticket.seat}`, STATUS_LABELS[status], price, detail, profit?.text];
+
+  return (
+    <Touchable
+      label={label.filter(Boolean).join(', ')}
+      onPress={() =>
+        navigation.navigate('TicketEditor', { eventId: ticket.eventId, ticketId: ticket.id })
+      }
+      className={ROW_CLASSES}
+    >
+      <SeatTile seat={ticket.seat} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <StatusPill status={status} />
+          {price !== null && (
+            <AppText variant="bodyStrong" isTabular>
+              {price}
+            </AppText>
+          )}
+        </View>
+        {detail !== '' && (
+          <AppText variant="secondary" color="muted" numberOfLines={2}>
+            {detail}
+          </AppText>
+        )}
+        {profit && (
+          <AppText variant="secondaryStrong" color={profit.isLoss ? 'error' : 'success'}>
+            {profit.text}
+          </AppText>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Touchable>
+  );
+}
+
+function DeletedSeatRow({ eventId, seat }: { eventId: string; seat: string }): ReactElement {
+  const { createTicket } = useAppActions();
+  const restoration = useAsyncAction(async () => {
+    await createTicket(eventId, seat);
+    showToast({ message: `Seat ${seat} added back.` });
+  });
+
+  return (
+    <Touchable
+      label={`Add seat ${seat} back`}
+      onPress={() => restoration.run()}
+      className={ROW_CLASSES}
+    >
+      <SeatTile seat={seat} isDeleted />
+      <AppText color="muted" className="flex-1">
+        No ticket
+      </AppText>
+      <AppText variant="bodyStrong" color="primary">
+        Add back
+      </AppText>
+      <Icon name="add-circle-outline" color="primary" />
+    </Touchable>
+  );
+}
+
+interface SeatRowsProps {
+  seasonData: SeasonData;
+  event: EventWithTickets;
+}
+
+export function SeatRows({ seasonData, event }: SeatRowsProps): ReactElement[] {
+  return seasonData.season.seats.map((seat, index) => {
+    const ticket = event.tickets.find((candidate) => candidate.seat === seat);
+    return (
+      <View key={seat}>
+        {index > 0 && <Divider />}
+        {ticket ? (
+          <TicketRow seasonData={seasonData} ticket={ticket} />
+        ) : (
+          <DeletedSeatRow eventId={event.id} seat={seat} />
+        )}
+      </View>
+    );
+  });
+}
