@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
 import { formatCount } from '@/domain/labels';
 import { getAmountError } from '@/domain/tickets/draft-fields';
 import {
@@ -9,8 +11,6 @@ import {
 } from '@/domain/tickets/seat-price-draft';
 import { filterBySeats, getSeatSelectionError, listSeats } from '@/domain/tickets/seat-selection';
 
-import { Button } from '../ui/button';
-import { Sheet } from '../ui/sheet';
 import { NoSeatsSheet } from './no-seats-sheet';
 import { type EventFormProps, openEventForm } from './open-event-form';
 import { SeatPriceFields } from './seat-price-fields';

@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { Button } from '@/components/ui/button';
+import { openSheet } from '@/components/ui/overlay-store';
+import { Sheet } from '@/components/ui/sheet';
 import { formatCount } from '@/domain/labels';
 import type { SeasonData } from '@/domain/models';
 import { getAmountError, readAmountCents } from '@/domain/tickets/draft-fields';
@@ -9,9 +12,6 @@ import {
   type FaceValueScope,
 } from '@/domain/tickets/face-value';
 
-import { Button } from '../ui/button';
-import { openSheet } from '../ui/overlay-store';
-import { Sheet } from '../ui/sheet';
 import { PriceField } from './price-field';
 import { useFormSubmit } from './use-form-submit';
 

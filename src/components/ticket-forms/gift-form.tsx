@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
 import { mapToChanges } from '@/domain/change-set';
 import { markGiven } from '@/domain/ticket-status';
 import { describeOutcome } from '@/domain/tickets/bulk-actions';
@@ -12,10 +16,6 @@ import {
   getSeatSelectionError,
 } from '@/domain/tickets/seat-selection';
 
-import { Button } from '../ui/button';
-import { RowGroup } from '../ui/card';
-import { ListRow } from '../ui/list-row';
-import { Sheet } from '../ui/sheet';
 import { NoSeatsSheet } from './no-seats-sheet';
 import { type EventFormProps, openEventForm } from './open-event-form';
 import { RecipientField } from './recipient-field';

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
 import type { Change } from '@/domain/change-set';
 import { formatCount } from '@/domain/labels';
 import type { Ticket } from '@/domain/models';
@@ -20,8 +22,6 @@ import {
   getSeatSelectionError,
 } from '@/domain/tickets/seat-selection';
 
-import { Button } from '../ui/button';
-import { Sheet } from '../ui/sheet';
 import { NoSeatsSheet } from './no-seats-sheet';
 import { type EventFormProps, openEventForm } from './open-event-form';
 import { PlatformPicker } from './platform-picker';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
 import { describeSkippedTickets } from '@/domain/tickets/bulk-actions';
 import type { SeatOptions } from '@/domain/tickets/seat-selection';
-
-import { Button } from '../ui/button';
-import { Sheet } from '../ui/sheet';
 
 interface NoSeatsSheetProps {
   title: string;

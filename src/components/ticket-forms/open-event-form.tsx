@@ -1,12 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { Button } from '@/components/ui/button';
+import { openSheet } from '@/components/ui/overlay-store';
+import { Sheet } from '@/components/ui/sheet';
 import type { EventWithTickets, SeasonData } from '@/domain/models';
 import { useAppStore } from '@/store/app-context';
 import { selectEvent, selectSeasonDataOfEvent } from '@/store/selectors';
-
-import { Button } from '../ui/button';
-import { openSheet } from '../ui/overlay-store';
-import { Sheet } from '../ui/sheet';
 
 export interface EventFormProps {
   /** As they were when the form opened, so that a sync does not change the form while in use. */

@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { FormField } from '@/components/ui/form-field';
+import { TextField } from '@/components/ui/text-field';
 import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { NAMED_PLATFORMS, OTHER_PLATFORM } from '@/domain/tickets/platform-fees';
-
-import { Chip, ChipGroup } from '../ui/chip';
-import { FormField } from '../ui/form-field';
-import { TextField } from '../ui/text-field';
 
 interface PlatformPickerProps {
   platform: string | null;

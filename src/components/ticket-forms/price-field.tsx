@@ -1,9 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { AmountField } from '@/components/ui/amount-field';
 import { getAmountError } from '@/domain/tickets/draft-fields';
 import { formatFeesLabel } from '@/domain/tickets/platform-fees';
-
-import { AmountField } from '../ui/amount-field';
 
 type PriceFieldProps = ComponentProps<typeof AmountField> & { value: string };
 type LabeledFieldProps = Omit<PriceFieldProps, 'label'>;

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { OptionRow } from '@/components/ui/option-row';
+import { Sheet } from '@/components/ui/sheet';
 import type { PurchaseType } from '@/domain/models';
 import { formatAmountInput } from '@/domain/money';
 import { isEventPurchased } from '@/domain/ticket-costs';
@@ -7,11 +12,6 @@ import { getAmountError, readAmountCents } from '@/domain/tickets/draft-fields';
 import { buildPurchaseChange } from '@/domain/tickets/purchase';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 
-import { Banner } from '../ui/banner';
-import { Button } from '../ui/button';
-import { RowGroup } from '../ui/card';
-import { OptionRow } from '../ui/option-row';
-import { Sheet } from '../ui/sheet';
 import { type EventFormProps, openEventForm } from './open-event-form';
 import { PurchaseCostField } from './price-field';
 import { useFormDraft } from './use-form-draft';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { MAX_TEXT_LENGTH } from '@/domain/limits';
-
-import { TextField, type TextFieldProps } from '../ui/text-field';
 
 export function RecipientField(fieldProps: TextFieldProps): ReactElement {
   return (

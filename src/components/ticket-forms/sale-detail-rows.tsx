@@ -1,12 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
+import { DateTimeRow } from '@/components/date-time-row';
+import { Divider } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { ToggleRow } from '@/components/ui/toggle';
 import { formatIsoDate } from '@/domain/date-format';
-
-import { DateTimeRow } from '../date-time-row';
-import { Divider } from '../ui/card';
-import { ListRow } from '../ui/list-row';
-import { ToggleRow } from '../ui/toggle';
 
 interface SaleDetailRowsProps {
   /** Null for an imported sale that has no date. */

@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { Sheet } from '@/components/ui/sheet';
 import { formatIsoDate } from '@/domain/date-format';
 import { describeOutcome } from '@/domain/tickets/bulk-actions';
 import { previewChanges } from '@/domain/tickets/change-preview';
@@ -14,16 +17,13 @@ import {
 import { filterBySeats, getSeatOptions } from '@/domain/tickets/seat-selection';
 import { useAppState } from '@/store/app-context';
 
-import { Button } from '../ui/button';
-import { RowGroup } from '../ui/card';
-import { Sheet } from '../ui/sheet';
-import { SaleSummary } from './sale-summary';
 import { NoSeatsSheet } from './no-seats-sheet';
 import { type EventFormProps, openEventForm } from './open-event-form';
 import { PlatformPicker } from './platform-picker';
 import { FeesField, PurchaseCostField } from './price-field';
 import { RecipientField } from './recipient-field';
 import { SaleDetailRows } from './sale-detail-rows';
+import { SaleSummary } from './sale-summary';
 import { SeatPriceFields } from './seat-price-fields';
 import { useFormDraft } from './use-form-draft';
 import { useFormSubmit } from './use-form-submit';

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
+import { TINT_CLASSES, type Tone } from '@/components/ui/tones';
 import { formatCents, formatSignedCents } from '@/domain/money';
 import type { ChangePreview } from '@/domain/tickets/change-preview';
 import { mergeClassNames } from '@/lib/class-names';
-
-import { AppText } from '../ui/app-text';
-import { TINT_CLASSES, type Tone } from '../ui/tones';
 
 interface SummaryContent {
   detail: string;

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { FormField } from '@/components/ui/form-field';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { describeSkippedTickets } from '@/domain/tickets/bulk-actions';
 import type { AmountBasis } from '@/domain/tickets/seat-amounts';
 import { listSeats, type SeatOptions } from '@/domain/tickets/seat-selection';
-
-import { Chip, ChipGroup } from '../ui/chip';
-import { FormField } from '../ui/form-field';
-import { SegmentedControl } from '../ui/segmented-control';
 
 /** Above this count the chips show only the seat, and scroll in one row. */
 const MAX_WRAPPED_SEAT_COUNT = 4;
@@ -39,7 +38,7 @@ export function SeatPicker({
     <FormField
       label={`Seats · ${selectedSeats.length} of ${seats.length}`}
       isLabelHidden={!isCompact}
-      hint={describeSkippedTickets(options.skippedTickets)}
+      hint={describeSkippedTickets(options.skippedTickets, options.selectableTickets)}
       error={error}
       className="gap-0.5"
     >

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { confirmDiscard } from '../ui/confirm-sheet';
+import { confirmDiscard } from '@/components/ui/confirm-sheet';
 
 interface FormDraft<Draft> {
   draft: Draft;

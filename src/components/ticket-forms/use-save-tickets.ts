@@ -1,3 +1,5 @@
+import { showErrorToast } from '@/components/error-toast';
+import { confirmAction } from '@/components/ui/confirm-sheet';
 import type { ChangeSet } from '@/domain/change-set';
 import { formatTickets } from '@/domain/tickets/bulk-actions';
 import { addFaceValueChanges, getFaceValuePromptMessage } from '@/domain/tickets/face-value';
@@ -7,8 +9,6 @@ import { useAppStore } from '@/store/app-context';
 import type { AppState } from '@/store/app-state';
 import { selectEvent, selectSeasonDataOfEvent } from '@/store/selectors';
 
-import { showErrorToast } from '../error-toast';
-import { confirmAction } from '../ui/confirm-sheet';
 import { openFaceValuePrompt } from './face-value-prompt';
 
 interface PromptOptions {

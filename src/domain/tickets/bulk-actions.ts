@@ -65,33 +65,38 @@ export const MARK_PAYOUT_RECEIVED: BulkAction = {
   outcome: 'marked paid out',
 };
 
-/** Formats as `Seats 7–8` for tickets of one event, and otherwise as `12 tickets`. */
-export function formatTickets(tickets: readonly Ticket[]): string {
-  const isSingleEvent = new Set(tickets.map(({ eventId }) => eventId)).size === 1;
+/**
+ * Formats as `Seats 7–8`, or as `12 tickets` when `allTickets`, of which `tickets` are a part, span
+ * several events, where a seat would not identify its ticket.
+ */
+export function formatTickets(tickets: readonly Ticket[], allTickets = tickets): string {
+  const isSingleEvent = new Set(allTickets.map(({ eventId }) => eventId)).size === 1;
   return isSingleEvent
     ? formatSeats(tickets.map(({ seat }) => seat))
     : formatCount(tickets.length, 'ticket');
 }
 
 /** Formats as `Seat 9 skipped (sold).`, or blank when `skippedTickets` is empty. */
-export function describeSkippedTickets(skippedTickets: readonly Ticket[]): string {
+export function describeSkippedTickets(
+  skippedTickets: readonly Ticket[],
+  otherTickets: readonly Ticket[] = [],
+): string {
   if (skippedTickets.length === 0) return '';
+  const subject = formatTickets(skippedTickets, [...skippedTickets, ...otherTickets]);
   const statuses = new Set(
     skippedTickets.map((ticket) => STATUS_LABELS[getDisplayStatus(ticket)].toLowerCase()),
   );
-  return `${formatTickets(skippedTickets)} skipped (${[...statuses].join(', ')}).`;
+  return `${subject} skipped (${[...statuses].join(', ')}).`;
 }
 
 export function describeOutcome(
   changedTickets: readonly Ticket[],
   outcome: string,
-  skippedTickets: readonly Ticket[] = [],
+  skippedTickets: readonly Ticket[],
 ): string {
-  const summary =
-    changedTickets.length === 0
-      ? 'Nothing changed.'
-      : `${formatTickets(changedTickets)} ${outcome}.`;
-  return `${summary} ${describeSkippedTickets(skippedTickets)}`.trim();
+  const subject = formatTickets(changedTickets, [...changedTickets, ...skippedTickets]);
+  const summary = changedTickets.length === 0 ? 'Nothing changed.' : `${subject} ${outcome}.`;
+  return `${summary} ${describeSkippedTickets(skippedTickets, changedTickets)}`.trim();
 }
 
 export function applyBulkAction(tickets: readonly Ticket[], action: BulkAction): BulkResult {
