@@ -37,6 +37,9 @@ pub enum ApiError {
     /// Also the answer for a deleted row and for a row of another account.
     #[error("the resource does not exist")]
     NotFound,
+    /// The answer for every slug that is revoked, deleted or unknown.
+    #[error("Sheet no longer shared")]
+    LinkInactive,
     #[error("the route does not support the request method")]
     MethodNotAllowed,
     #[error("the request did not complete in time")]
@@ -101,6 +104,7 @@ impl ApiError {
             Self::BadRequest(_) => (StatusCode::BAD_REQUEST, "badRequest"),
             Self::Unauthorized => (StatusCode::UNAUTHORIZED, "unauthorized"),
             Self::NotFound => (StatusCode::NOT_FOUND, "notFound"),
+            Self::LinkInactive => (StatusCode::GONE, "linkInactive"),
             Self::MethodNotAllowed => (StatusCode::METHOD_NOT_ALLOWED, "methodNotAllowed"),
             Self::Timeout => (StatusCode::REQUEST_TIMEOUT, "timeout"),
             Self::UnexpectedSale => (StatusCode::CONFLICT, "conflict"),

@@ -6,6 +6,7 @@ pub mod database;
 pub mod error;
 pub mod events;
 pub mod extract;
+pub mod inventory_sheets;
 pub mod jobs;
 pub mod limits;
 pub mod openapi;

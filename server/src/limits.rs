@@ -11,3 +11,4 @@ pub const MAX_SEASONS_PER_ACCOUNT: i64 = 200;
 pub const MAX_TICKETS_PER_ACCOUNT: usize = 50_000;
 pub const MAX_SEATS_PER_SEASON: usize = 20;
 pub const MAX_EVENTS_PER_SEASON: usize = 400;
+pub const MAX_ACTIVE_LINKS_PER_SEASON: i64 = 50;

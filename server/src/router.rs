@@ -19,7 +19,10 @@ use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::limits::MAX_REQUEST_BYTES;
 use crate::state::AppState;
-use crate::{auth, events, profile, reminders, schedule, seasons, sync, teams, tickets};
+use crate::{
+    auth, events, inventory_sheets, profile, reminders, schedule, seasons, share_links, sync,
+    teams, tickets,
+};
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 const CORS_MAX_AGE: Duration = Duration::from_hours(2);
@@ -33,7 +36,9 @@ pub(crate) fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(profile::create_router())
         .merge(reminders::create_router())
         .merge(schedule::create_router())
+        .merge(inventory_sheets::create_router())
         .merge(seasons::create_router())
+        .merge(share_links::create_router())
         .merge(sync::create_router())
         .merge(teams::create_router())
         .merge(tickets::create_router())

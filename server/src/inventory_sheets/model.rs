@@ -85,3 +85,19 @@ impl InventorySheet {
         self.events.iter().map(|event| event.rows.len()).sum()
     }
 }
+
+impl SheetEvent {
+    pub fn get_short_opponent(&self) -> &str {
+        self.opponent_team
+            .as_ref()
+            .map_or(&self.opponent, |team| &team.short_name)
+    }
+
+    pub fn get_opponent_initial(&self) -> String {
+        self.opponent
+            .chars()
+            .take(1)
+            .flat_map(char::to_uppercase)
+            .collect()
+    }
+}

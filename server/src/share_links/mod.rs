@@ -1,1 +1,8 @@
+//! Public, read-only links to a season's inventory sheet.
+
+mod handlers;
 pub mod model;
+mod queries;
+pub mod slug;
+
+pub use handlers::create_router;

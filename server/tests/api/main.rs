@@ -3,6 +3,7 @@
 mod auth;
 mod events;
 mod generated_files;
+mod inventory_sheets;
 mod jobs;
 mod middleware;
 mod process;
@@ -10,6 +11,7 @@ mod profile;
 mod reminders;
 mod schedule;
 mod seasons;
+mod share_links;
 mod support;
 mod sync;
 mod teams;

@@ -2,6 +2,7 @@ mod app;
 mod client;
 mod database;
 pub mod fixtures;
+pub mod links;
 pub mod logs;
 mod smtp;
 
