@@ -127,3 +127,20 @@ export function buildSeasonData({ season: seasonOverrides = {}, team = {}, event
 export function buildSale(soldPriceCents, overrides = {}) {
   return { status: 'sold', soldPriceCents, saleDate: '2027-01-08', ...overrides };
 }
+
+export function buildShareLink(overrides = {}) {
+  return {
+    id: generateId(),
+    seasonId: generateId(),
+    slug: 'AbCdEfGh12345678',
+    url: 'https://homestand.test/s/AbCdEfGh12345678',
+    columns: ['date', 'opponent', 'seat'],
+    rowFilter: 'all',
+    timeZone: 'America/Los_Angeles',
+    privateLabel: 'Group chat',
+    publicMessage: null,
+    revoked: false,
+    createdAt: '2027-01-01T20:00:00Z',
+    ...overrides,
+  };
+}

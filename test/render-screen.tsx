@@ -25,6 +25,8 @@ const ROUTE_NAMES = [
   'PackageEventSelector',
   'SpreadsheetImport',
   'ShareInventory',
+  'SheetPreview',
+  'ShareLinkEditor',
   'EventDetail',
   'EventEditor',
   'TicketEditor',

@@ -10,7 +10,7 @@ import { EmptyState } from './ui/empty-state';
 export function MissingRecordScreen({
   recordName,
 }: {
-  recordName: 'season' | 'game' | 'ticket';
+  recordName: 'season' | 'game' | 'ticket' | 'link';
 }): ReactElement {
   const navigation = useNavigation();
   return (

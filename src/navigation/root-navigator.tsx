@@ -12,6 +12,8 @@ import { PublicSheetScreen } from '@/screens/public-sheet/public-sheet-screen';
 import { SeasonHomeScreen } from '@/screens/season-home/season-home-screen';
 import { SeasonSettingsScreen } from '@/screens/season-settings/season-settings-screen';
 import { ShareInventoryScreen } from '@/screens/share-inventory/share-inventory-screen';
+import { ShareLinkEditorScreen } from '@/screens/share-inventory/share-link-editor-screen';
+import { SheetPreviewScreen } from '@/screens/share-inventory/sheet-preview-screen';
 import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
 import { SpreadsheetImportScreen } from '@/screens/spreadsheet-import/spreadsheet-import-screen';
 import { TicketEditorScreen } from '@/screens/ticket-editor/ticket-editor-screen';
@@ -39,6 +41,8 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
             <Stack.Screen name="AddSeason" component={AddSeasonScreen} />
             <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+            <Stack.Screen name="SheetPreview" component={SheetPreviewScreen} />
+            <Stack.Screen name="ShareLinkEditor" component={ShareLinkEditorScreen} />
             <Stack.Screen name="TicketEditor" component={TicketEditorScreen} />
           </Stack.Group>
         </>

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SheetOptions } from '@/domain/inventory/sheet-model';
+
 export type TabParamList = {
   Seasons: undefined;
   Analytics: { seasonId?: string } | undefined;
@@ -19,6 +21,8 @@ export type RootStackParamList = {
   PackageEventSelector: { seasonId: string };
   SpreadsheetImport: { seasonId: string };
   ShareInventory: { seasonId: string };
+  SheetPreview: { seasonId: string; options: SheetOptions };
+  ShareLinkEditor: { linkId: string };
   EventDetail: { eventId: string };
   /** Without `eventId`, creates a manual event. */
   EventEditor: { seasonId: string; eventId?: string };

@@ -1,7 +1,7 @@
-import { buildSeasonData } from '../../../test/fixtures';
-import caseFile from '../../../test/inventory-sheet-cases.json';
 import { buildSheet } from './build-sheet';
 import { formatSheetCsv } from './sheet-csv';
+import { buildSeasonData } from '../../../test/fixtures';
+import caseFile from '../../../test/inventory-sheet-cases.json';
 
 const context = { teamsById: {}, now: new Date(caseFile.now), timeZone: caseFile.timeZone };
 

@@ -1,0 +1,68 @@
+import { type ReactElement, useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+
+import type { InventorySheet } from '@/domain/inventory/sheet-model';
+import { hasTotals, listTableRows } from '@/domain/inventory/table-layout';
+import { mergeClassNames } from '@/lib/class-names';
+
+import { HeaderRow, TicketRow, TotalsRow } from './sheet-table-rows';
+import { useTableMetrics } from './use-table-metrics';
+import { CARD_CLASSES } from '../ui/card';
+
+const styles = StyleSheet.create({ scrollContent: { flexGrow: 1 } });
+
+interface SheetTableProps {
+  sheet: InventorySheet;
+  /** Shows only this many rows and no totals. Without it, the table fills its parent and scrolls. */
+  excerptRowCount?: number;
+}
+
+/** The sheet's rows, scrolling sideways beside a fixed game column. */
+export function SheetTable({ sheet, excerptRowCount }: SheetTableProps): ReactElement {
+  const rows = useMemo(() => listTableRows(sheet), [sheet]);
+  const metrics = useTableMetrics(sheet);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.x);
+  });
+  const rowProps = { metrics, scrollOffset };
+  const isExcerpt = excerptRowCount !== undefined;
+
+  return (
+    <View className={mergeClassNames(CARD_CLASSES, !isExcerpt && 'flex-1')}>
+      <Animated.ScrollView
+        horizontal
+        tabIndex={0}
+        bounces={false}
+        onScroll={handleScroll}
+        scrollEventThrottle={1}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View role="table" aria-label="Tickets" className="grow">
+          <HeaderRow {...rowProps} />
+          {isExcerpt ? (
+            rows
+              .slice(0, excerptRowCount)
+              .map((row, index) => (
+                <TicketRow key={index} row={row} isFirst={index === 0} {...rowProps} />
+              ))
+          ) : (
+            <FlatList
+              role="rowgroup"
+              tabIndex={0}
+              nestedScrollEnabled
+              data={rows}
+              initialNumToRender={16}
+              windowSize={5}
+              renderItem={({ item, index }) => (
+                <TicketRow row={item} isFirst={index === 0} {...rowProps} />
+              )}
+            />
+          )}
+          {!isExcerpt && hasTotals(sheet) && <TotalsRow totals={sheet.totals} {...rowProps} />}
+        </View>
+      </Animated.ScrollView>
+    </View>
+  );
+}

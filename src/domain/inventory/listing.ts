@@ -1,0 +1,96 @@
+import { formatCount, formatSeats } from '../labels';
+import { formatCompactCents } from '../money';
+import { PRESETS } from './presets';
+import { getShortOpponent } from './sheet-labels';
+import type { InventorySheet, SheetColumn, SheetEvent, SheetValue } from './sheet-model';
+
+/** The tickets of one game whose visible values match, apart from the seat. */
+export interface ListingEntry {
+  event: SheetEvent;
+  matchup: string;
+  details: string;
+  /** Null when the list price is hidden. */
+  price: string | null;
+  isPricePerSeat: boolean;
+}
+
+export interface ListingMonth {
+  /** The ISO date of the month's first day. */
+  startDate: string;
+  entries: ListingEntry[];
+}
+
+/** Whether the sheet has no column beyond a buyer's, and so reads as a list of games. */
+export function isListingSheet({ columns }: InventorySheet): boolean {
+  return columns.every((column) => PRESETS.availableWithPrice.columns.includes(column));
+}
+
+/** Returns undefined for a hidden column. */
+function getValue(
+  { columns }: InventorySheet,
+  row: SheetValue[] | undefined,
+  column: SheetColumn,
+): SheetValue | undefined {
+  return row?.[columns.indexOf(column)];
+}
+
+function formatDetails(sheet: InventorySheet, rows: SheetValue[][]): string {
+  const time = getValue(sheet, rows[0], 'time');
+  return [
+    time === 'TBD' ? 'Time TBD' : time,
+    getValue(sheet, rows[0], 'homeAway') === 'Neutral' && 'Neutral site',
+    sheet.columns.includes('seat')
+      ? formatSeats(rows.map((row) => String(getValue(sheet, row, 'seat'))))
+      : formatCount(rows.length, 'ticket'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function formatPrice(sheet: InventorySheet, listPrice: SheetValue | undefined): string | null {
+  if (listPrice === undefined) return null;
+  if (typeof listPrice === 'number') return formatCompactCents(listPrice);
+  return sheet.rowFilter === 'available' ? 'Ask' : '–';
+}
+
+function buildEntry(sheet: InventorySheet, event: SheetEvent, rows: SheetValue[][]): ListingEntry {
+  const homeAway = getValue(sheet, rows[0], 'homeAway');
+  const preposition = homeAway === 'Away' ? 'at ' : 'vs ';
+  const listPrice = getValue(sheet, rows[0], 'listPrice');
+  return {
+    event,
+    matchup: (homeAway === undefined ? '' : preposition) + getShortOpponent(event),
+    details: formatDetails(sheet, rows),
+    price: formatPrice(sheet, listPrice),
+    isPricePerSeat: typeof listPrice === 'number' && rows.length > 1,
+  };
+}
+
+/** Returns the groups in the order of their first items. */
+function groupByKey<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+/** Within a game, only the list price and the seat can differ between rows. */
+function mergeRows(sheet: InventorySheet, event: SheetEvent): ListingEntry[] {
+  const groups = groupByKey(event.rows, (row) => getValue(sheet, row, 'listPrice'));
+  return [...groups.values()].map((rows) => buildEntry(sheet, event, rows));
+}
+
+export function buildListing(sheet: InventorySheet): ListingMonth[] {
+  const months = groupByKey(sheet.events, (event) => `${event.date.slice(0, -2)}01`);
+  return [...months].map(([startDate, events]) => ({
+    startDate,
+    entries: events.flatMap((event) => mergeRows(sheet, event)),
+  }));
+}

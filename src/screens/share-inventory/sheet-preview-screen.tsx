@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { EstimatedProfitNote } from '@/components/inventory/estimated-profit-note';
+import { SheetTable } from '@/components/inventory/sheet-table';
+import { MissingRecordScreen } from '@/components/missing-record-screen';
+import { ScreenContainer } from '@/components/screen-container';
+import { ScreenHeader } from '@/components/screen-header';
+import { AppText } from '@/components/ui/app-text';
+import { EmptyState } from '@/components/ui/empty-state';
+import {
+  EMPTY_SHEET_TITLES,
+  formatSheetSubtitle,
+  formatSheetSummary,
+} from '@/domain/inventory/sheet-labels';
+import type { SheetOptions } from '@/domain/inventory/sheet-model';
+import type { SeasonData } from '@/domain/models';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useAppState } from '@/store/app-context';
+import { selectSeasonData } from '@/store/selectors';
+
+import { useInventorySheet } from './use-inventory-sheet';
+
+interface SheetPreviewProps {
+  seasonData: SeasonData;
+  options: SheetOptions;
+}
+
+function SheetPreview({ seasonData, options }: SheetPreviewProps): ReactElement {
+  const sheet = useInventorySheet(seasonData, options);
+  if (sheet.events.length === 0) {
+    return (
+      <EmptyState
+        icon="ticket-outline"
+        title={EMPTY_SHEET_TITLES[sheet.rowFilter]}
+        message="Close the preview to change which tickets it lists."
+      />
+    );
+  }
+  return (
+    <View className="flex-1 gap-2.5 px-3 pb-3">
+      <View className="px-1">
+        <AppText variant="bodyStrong">{formatSheetSummary(sheet)}</AppText>
+        <AppText variant="secondary" color="muted">
+          {sheet.team.shortName} {formatSheetSubtitle(sheet)}
+        </AppText>
+      </View>
+      <SheetTable sheet={sheet} />
+      <EstimatedProfitNote sheet={sheet} />
+    </View>
+  );
+}
+
+export function SheetPreviewScreen({ route }: RootScreenProps<'SheetPreview'>): ReactElement {
+  const seasonData = useAppState((state) => selectSeasonData(state, route.params.seasonId));
+  if (!seasonData) return <MissingRecordScreen recordName="season" />;
+  return (
+    <ScreenContainer header={<ScreenHeader title="Preview" isClosable />}>
+      <SheetPreview seasonData={seasonData} options={route.params.options} />
+    </ScreenContainer>
+  );
+}
