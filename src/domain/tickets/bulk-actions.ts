@@ -92,7 +92,7 @@ export function describeSkippedTickets(
 export function describeOutcome(
   changedTickets: readonly Ticket[],
   outcome: string,
-  skippedTickets: readonly Ticket[],
+  skippedTickets: readonly Ticket[] = [],
 ): string {
   const subject = formatTickets(changedTickets, [...changedTickets, ...skippedTickets]);
   const summary = changedTickets.length === 0 ? 'Nothing changed.' : `${subject} ${outcome}.`;
