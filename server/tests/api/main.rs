@@ -1,5 +1,6 @@
 //! Tests that drive the real router over HTTP, each against its own PostgreSQL database.
 
+mod all_routes;
 mod auth;
 mod events;
 mod generated_files;

@@ -1,6 +1,6 @@
 mod failures;
 mod first_import;
-mod mock_source;
+pub mod mock_source;
 mod nightly;
 mod property;
 mod reimport;

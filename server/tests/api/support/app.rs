@@ -11,6 +11,7 @@ use super::TestClient;
 use super::smtp::SmtpServer;
 
 /// A server instance on a loopback port.
+#[derive(Clone)]
 pub struct TestApp {
     pub state: AppState,
     pub base_url: String,

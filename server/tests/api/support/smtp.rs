@@ -7,6 +7,7 @@ use tokio::net::{TcpListener, TcpStream};
 type Messages = Arc<Mutex<Vec<String>>>;
 
 /// A loopback SMTP server that records every message.
+#[derive(Clone)]
 pub struct SmtpServer {
     pub url: String,
     messages: Messages,
