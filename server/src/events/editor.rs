@@ -5,7 +5,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::creation::EventFactory;
-use super::model::{Event, EventEdit, PurchaseGroup, PurchaseType, ScheduleGroup};
+use super::model::{Event, EventCreation, EventEdit, PurchaseGroup, PurchaseType, ScheduleGroup};
 use super::queries::{find_events, save_events};
 use crate::database::collect_column;
 use crate::error::{ApiError, ApiResult};
@@ -51,6 +51,7 @@ fn apply_edit(
     id: Uuid,
     edit: &EventEdit,
 ) -> ApiResult<MergeReport> {
+    edit.create.as_ref().map(validate_creation).transpose()?;
     edit.schedule.as_ref().map(validate_schedule).transpose()?;
     edit.purchase.as_ref().map(validate_purchase).transpose()?;
     let mut event = match events.get(id) {
@@ -66,6 +67,13 @@ fn apply_edit(
     report.merge_group(&mut event, edit.purchase.as_ref());
     events.insert(id, event);
     Ok(report)
+}
+
+fn validate_creation(creation: &EventCreation) -> ApiResult<()> {
+    creation
+        .tickets
+        .iter()
+        .try_for_each(|ticket| validate_text("seat", &ticket.seat))
 }
 
 fn validate_schedule(group: &ScheduleGroup) -> ApiResult<()> {

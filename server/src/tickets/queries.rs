@@ -17,13 +17,15 @@ pub async fn find_tickets(
     account_id: Uuid,
     ids: &[Uuid],
 ) -> sqlx::Result<Vec<Ticket>> {
+    // Until statistics catch up with an import, a plain WHERE scans all of the account's tickets.
     sqlx::query_as!(
         Ticket,
-        r#"SELECT id, event_id, seat, face_value_cents, status AS "status: _", list_price_cents,
+        r#"WITH requested AS MATERIALIZED (SELECT * FROM tickets WHERE id = ANY($2))
+           SELECT id, event_id, seat, face_value_cents, status AS "status: _", list_price_cents,
                   sold_price_cents, fees_cents, platform, sale_date, is_attendance_planned,
                   attended, is_payout_received, recipient_name, buyer_note, face_value_updated_at,
                   status_details_updated_at, payout_updated_at, recipient_details_updated_at
-           FROM tickets WHERE account_id = $1 AND id = ANY($2)"#,
+           FROM requested WHERE account_id = $1"#,
         account_id,
         ids,
     )

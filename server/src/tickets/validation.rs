@@ -9,6 +9,9 @@ use crate::validation::{
 };
 
 pub fn validate_ticket_edit(edit: &TicketEdit) -> ApiResult<()> {
+    if let Some(creation) = &edit.create {
+        validate_text("seat", &creation.seat)?;
+    }
     if let Some(group) = &edit.face_value {
         validate_amount("faceValueCents", group.face_value_cents)?;
     }
