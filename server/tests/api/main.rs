@@ -2,6 +2,7 @@
 
 mod all_routes;
 mod auth;
+mod errors;
 mod events;
 mod generated_files;
 mod inventory_sheets;
