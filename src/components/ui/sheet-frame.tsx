@@ -22,7 +22,7 @@ export const SheetEntryContext = createContext<SheetEntry | null>(null);
 
 const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: fixedColors.black },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: { flexShrink: 1 },
 });
 
@@ -85,14 +85,18 @@ export function SheetFrame({
       onAccessibilityEscape={dismissSheet}
       style={[StyleSheet.absoluteFill, { pointerEvents: isTopSheet ? 'auto' : 'none' }]}
     >
-      <Animated.View style={[styles.backdrop, backdropStyle]}>
-        <Pressable role="button" aria-label="Dismiss" onPress={dismissSheet} className="flex-1" />
-      </Animated.View>
+      <Animated.View style={[styles.backdrop, backdropStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + 24 }]}
       >
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={dismissSheet}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View style={[styles.panel, panelStyle]}>
           <View
             className="shrink rounded-t-[24px] border border-b-0 border-border bg-background"
