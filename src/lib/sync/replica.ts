@@ -62,16 +62,18 @@ export class Replica {
       // The first pull has no cursor, so it replaces the unreadable cache.
       reportError(error);
     }
-    this.publishState();
+    this.publishState(this.applyQueue());
   }
 
   /** Persists the operations of one user action. Resolves to the rows just before it. */
   enqueue(buildOperations: (context: EditContext) => Operation[]): Promise<Snapshot> {
-    return this.writeQueue(async (queue) => {
+    return this.runQueueWrite(async () => {
       const { snapshot } = this.projection;
       const nowMs = this.options.getTimeMs() + this.clockOffsetMs;
       const operations = buildOperations({ snapshot, nowMs });
-      if (operations.length > 0) await queue.enqueue(operations);
+      if (operations.length > 0) await this.options.queue.enqueue(operations);
+      // Applies only the new operations, so that a long queue does not slow down a save.
+      this.publishState(applyOperations(snapshot, operations));
       return snapshot;
     });
   }
@@ -90,7 +92,10 @@ export class Replica {
     await this.sendMutations(api);
     await this.pullChanges(api);
     // The cache now holds the result of each sent mutation, so dequeuing changes nothing on screen.
-    await this.writeQueue((queue) => queue.dequeue(this.lastSentSequence));
+    await this.writeQueue(async (queue) => {
+      await queue.dequeue(this.lastSentSequence);
+      this.hasSnapshot = true;
+    });
   }
 
   private findUnsentMutation(): Mutation | undefined {
@@ -138,24 +143,23 @@ export class Replica {
     await cache.writeCheckpoint(checkpoint);
     this.checkpoint = checkpoint;
     this.serverSnapshot = snapshot;
-    this.hasSnapshot = true;
   }
 
-  private writeQueue<Result>(write: (queue: MutationQueue) => Promise<Result>): Promise<Result> {
+  private writeQueue(write: (queue: MutationQueue) => Promise<void>): Promise<void> {
     return this.runQueueWrite(async () => {
-      const result = await write(this.options.queue);
-      this.publishState();
-      return result;
+      await write(this.options.queue);
+      this.publishState(this.applyQueue());
     });
   }
 
-  private publishState(): void {
+  private applyQueue(): Snapshot {
+    const operations = this.options.queue.mutations.flatMap((mutation) => mutation.operations);
+    return applyOperations(this.serverSnapshot, operations);
+  }
+
+  private publishState(snapshot: Snapshot): void {
     const { mutations, rejectedEdits } = this.options.queue;
-    const operations = mutations.flatMap((mutation) => mutation.operations);
-    this.projection = projectSnapshot(
-      applyOperations(this.serverSnapshot, operations),
-      this.projection,
-    );
+    this.projection = projectSnapshot(snapshot, this.projection);
     this.options.onChange({
       data: this.projection.data,
       hasSnapshot: this.hasSnapshot,
