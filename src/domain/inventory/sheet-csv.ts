@@ -19,6 +19,11 @@ function formatCsvValue(column: SheetColumn, value: SheetValue): string {
   return FORMULA_PATTERN.test(value) ? `'${value}` : value;
 }
 
+/** Removes the apostrophe that `formatSheetCsv` puts before text that starts like a formula. */
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+}
+
 /** Writes one row per ticket. A last column labels cancelled and postponed games, if any. */
 export function formatSheetCsv({ columns, events }: InventorySheet): string {
   const hasDisruption = events.some((event) => event.disruptionLabel !== null);
