@@ -17,7 +17,10 @@ function applyStatus(ticket: Ticket, values: TicketValues): Ticket {
   const { status, soldPriceCents, attended } = values;
   const listPriceCents = values.listPriceCents ?? soldPriceCents;
   if (status === 'sold' && soldPriceCents !== undefined) {
-    const listedTicket = { ...ticket, listPriceCents: values.listPriceCents ?? ticket.listPriceCents };
+    const listedTicket = {
+      ...ticket,
+      listPriceCents: values.listPriceCents ?? ticket.listPriceCents,
+    };
     return markSold(listedTicket, {
       soldPriceCents,
       feesCents: values.feesCents ?? ticket.feesCents,
@@ -37,7 +40,8 @@ function applyStatus(ticket: Ticket, values: TicketValues): Ticket {
   return {
     ...ticket,
     attended: ticket.attended && attended !== false,
-    isPayoutReceived: ticket.status === 'sold' && (values.isPayoutReceived ?? ticket.isPayoutReceived),
+    isPayoutReceived:
+      ticket.status === 'sold' && (values.isPayoutReceived ?? ticket.isPayoutReceived),
   };
 }
 
@@ -65,4 +69,3 @@ export function applyValues(tickets: readonly Ticket[], values: TicketValues): C
 export function hasTicketChanged({ before, after }: Change<Ticket>): boolean {
   return (Object.keys(before) as (keyof Ticket)[]).some((key) => before[key] !== after[key]);
 }
-

@@ -45,7 +45,9 @@ function separateOtherLocations(
   return { ownReaders, otherLocations };
 }
 
-function summarizeRows(rows: readonly PreviewRow[]): Pick<ImportPreview, 'totals' | 'changeSet'> {
+function summarizeIncludedRows(
+  rows: readonly PreviewRow[],
+): Pick<ImportPreview, 'totals' | 'changeSet'> {
   const includedRows = rows.filter((row) => row.kind === 'placed').filter((row) => row.isIncluded);
   const changes = includedRows.flatMap((row) => row.changes).filter(hasTicketChanged);
   const soldTickets = includedRows
@@ -93,8 +95,10 @@ export function buildPreview(
   return {
     rows,
     otherLocations,
-    ambiguousDateText: isEvidentlyMonthFirst ? null : (dateTexts.find(isDateOrderAmbiguous) ?? null),
+    ambiguousDateText: isEvidentlyMonthFirst
+      ? null
+      : (dateTexts.find(isDateOrderAmbiguous) ?? null),
     dateOrder,
-    ...summarizeRows(rows),
+    ...summarizeIncludedRows(rows),
   };
 }

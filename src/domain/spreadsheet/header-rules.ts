@@ -26,7 +26,10 @@ const HEADER_RULES: readonly HeaderRule[] = [
   createRule('date', 'date( (and )?time)?|datetime|when|starts at|start date'),
   createRule('date', 'game|event|day|start', 'date'),
   createRule('time', '(game |event |start )?time( [ecmp][sd]?t)?|start|tip ?off|kick ?off'),
-  createRule('opponent', 'opponents?|opp|vs|versus|against|(away|visiting|opposing) team|visitors?'),
+  createRule(
+    'opponent',
+    'opponents?|opp|vs|versus|against|(away|visiting|opposing) team|visitors?',
+  ),
   createRule('opponent', 'match ?up|(event|game) (name|title)'),
   createRule('opponent', 'game|event|team', 'text'),
   createRule('gameNumber', '(home )?(game|gm) (no|num|number)|home game'),

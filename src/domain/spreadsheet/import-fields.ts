@@ -48,3 +48,7 @@ export interface ColumnMatch {
   /** Set on a `seats` column whose numbers are equally valid as quantities. */
   isAmbiguous: boolean;
 }
+
+export function hasEventKeyColumn(columns: readonly ColumnMatch[]): boolean {
+  return columns.some(({ field }) => field !== null && EVENT_KEY_FIELDS.includes(field));
+}

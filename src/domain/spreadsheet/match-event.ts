@@ -142,7 +142,8 @@ function listCandidates(
   if (numberedEvent) return { events: [numberedEvent], reason: '' };
 
   const opponentText = reader.getText('opponent');
-  if (isBlankCell(opponentText)) throw new RowError('The row has no date, game number or opponent.');
+  if (isBlankCell(opponentText))
+    throw new RowError('The row has no date, game number or opponent.');
   const isAway = /^(?:@|at\b)/i.test(opponentText);
   const events = narrowEvents(opponentEvents, (event) =>
     isAway ? !event.isHome : event.isHome || isEventPurchased(event),

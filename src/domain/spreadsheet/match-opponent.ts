@@ -84,7 +84,9 @@ export function createOpponentMatcher(
     const opponents = opponentsByName.has(text)
       ? [opponentsByName.get(text)]
       : names.flatMap((name) => findTeams(teams, name));
-    const matches = events.filter(({ opponent }) => opponents.includes(opponentsByName.get(opponent)));
+    const matches = events.filter(({ opponent }) =>
+      opponents.includes(opponentsByName.get(opponent)),
+    );
     return new Set(matches.map(({ id }) => id));
   }
 

@@ -18,7 +18,9 @@ export interface DateCell {
 }
 
 const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(' ');
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
 /** Day 0 of the serial numbers in which spreadsheet programs store dates. */
 const SERIAL_EPOCH = new Date(1899, 11, 30);
 const SERIAL_PATTERN = /^([45]\d{4})(?:[.,]\d+)?$/;

@@ -2,7 +2,12 @@ import type { EventWithTickets } from '../models';
 import { applyValues, hasTicketChanged } from './apply-values';
 import { listOverwrites } from './list-overwrites';
 import { matchEvent, type ScheduleIndex } from './match-event';
-import { readTicketRequest, selectTickets, type TicketClaims, type TicketRequest } from './match-seats';
+import {
+  readTicketRequest,
+  selectTickets,
+  type TicketClaims,
+  type TicketRequest,
+} from './match-seats';
 import type { ImportOptions, PreviewRow, UnplacedRow } from './preview-model';
 import { readTicketValues, type TicketValues, type ValueOptions } from './read-ticket-values';
 import { RowError, type RowReader } from './row-reader';
@@ -47,7 +52,8 @@ function parseRow(reader: RowReader, context: PlacementContext): ParsedRow | Unp
 
   const request = readTicketRequest(reader, event);
   const values = readTicketValues(reader, event, request.ticketCount, context);
-  const warnings = match.event && match.problem ? [match.problem, ...values.warnings] : values.warnings;
+  const warnings =
+    match.event && match.problem ? [match.problem, ...values.warnings] : values.warnings;
   const isIncluded = warnings.length === 0 || includedRowNumbers.includes(reader.rowNumber);
   return { kind: 'parsed', reader, event, candidates, request, values, warnings, isIncluded };
 }

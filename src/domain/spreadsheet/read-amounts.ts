@@ -19,7 +19,11 @@ function cleanAmountText(text: string, field: AmountField): string {
   return field === 'fees' ? amountText.replace(/^([\s$]*)[-−(]|\)$/g, '$1') : amountText;
 }
 
-function readTotalCents(reader: RowReader, field: AmountField, seatCount: number): number | undefined {
+function readTotalCents(
+  reader: RowReader,
+  field: AmountField,
+  seatCount: number,
+): number | undefined {
   // Ledgers often say "Went" or "Gave to Sam" instead of a price; that is read as the status.
   if (field === 'soldPrice' && findStatus(reader.getText(field))) return undefined;
   const cents = reader.readCell(field, (text) => parseAmountCents(cleanAmountText(text, field)));
@@ -31,7 +35,11 @@ function readTotalCents(reader: RowReader, field: AmountField, seatCount: number
 function applyPayout(amounts: RowAmounts, payoutCents: number): RowAmounts {
   const { soldPriceCents, feesCents } = amounts;
   if (soldPriceCents === undefined) {
-    return { ...amounts, soldPriceCents: payoutCents + (feesCents ?? 0), feesCents: feesCents ?? 0 };
+    return {
+      ...amounts,
+      soldPriceCents: payoutCents + (feesCents ?? 0),
+      feesCents: feesCents ?? 0,
+    };
   }
   const differenceCents = soldPriceCents - payoutCents;
   if (differenceCents < 0) {
@@ -59,8 +67,12 @@ export function readAmounts(reader: RowReader, seatCount: number): RowAmounts {
     warnings: [],
   };
   const payoutCents = readTotalCents(reader, 'payout', seatCount);
-  const amounts = payoutCents === undefined ? statedAmounts : applyPayout(statedAmounts, payoutCents);
-  if (Math.max(amounts.soldPriceCents ?? 0, amounts.feesCents ?? 0) > MAX_AMOUNT_CENTS * seatCount) {
+  const amounts =
+    payoutCents === undefined ? statedAmounts : applyPayout(statedAmounts, payoutCents);
+  if (
+    Math.max(amounts.soldPriceCents ?? 0, amounts.feesCents ?? 0) >
+    MAX_AMOUNT_CENTS * seatCount
+  ) {
     throw new RowError('A ticket’s price can be up to $100,000.');
   }
   return amounts;

@@ -13,7 +13,10 @@ export interface RowStatus {
   warnings: string[];
 }
 
-function findStatusCell(reader: RowReader, field: 'status' | 'payoutReceived'): StatusCell | undefined {
+function findStatusCell(
+  reader: RowReader,
+  field: 'status' | 'payoutReceived',
+): StatusCell | undefined {
   const text = reader.getText(field);
   const isYes = findBoolean(text);
   if (isYes === undefined) return findStatus(text);
@@ -30,7 +33,8 @@ export function readStatedStatus(reader: RowReader): RowStatus {
     soldPrice: findStatus(reader.getText('soldPrice')),
   };
   const warnings = (['status', 'payoutReceived', 'soldPrice'] as const).flatMap((field) => {
-    if (cells[field]?.status === 'void') return `${reader.describeCell(field)}: this may not be a sale.`;
+    if (cells[field]?.status === 'void')
+      return `${reader.describeCell(field)}: this may not be a sale.`;
     const isUnknown = field !== 'soldPrice' && !cells[field] && !isBlankCell(reader.getText(field));
     return isUnknown ? `${reader.describeCell(field)} isn’t a status that Homestand knows.` : [];
   });

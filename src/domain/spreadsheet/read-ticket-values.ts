@@ -7,7 +7,7 @@ import { formatCount } from '../labels';
 import { MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 import type { EventRecord } from '../models';
 import type { ParseResult } from '../parse-result';
-import { PLATFORMS } from '../tickets/platforms';
+import { NAMED_PLATFORMS } from '../tickets/platform-fees';
 import { normalizeText } from './cell-text';
 import type { ImportField } from './import-fields';
 import { type DateOrder, parseDateCell } from './parse-date';
@@ -53,10 +53,16 @@ function readText(reader: RowReader, field: ImportField, maxLength: number): str
 function respellPlatform(text: string): string {
   const compactName = normalizeText(text).replace(/ com$| /g, '');
   const name = PLATFORM_ALIASES.get(compactName) ?? compactName;
-  return PLATFORMS.find((platform) => platform.toLowerCase().replace(' ', '') === name) ?? text;
+  return (
+    NAMED_PLATFORMS.find((platform) => platform.toLowerCase().replace(' ', '') === name) ?? text
+  );
 }
 
-function parseSaleDate(text: string, event: EventRecord, options: ValueOptions): ParseResult<string> {
+function parseSaleDate(
+  text: string,
+  event: EventRecord,
+  options: ValueOptions,
+): ParseResult<string> {
   const eventStart = getEventStart(event);
   const referenceDate = subMonths(eventStart, SALE_REFERENCE_MONTHS);
   const result = parseDateCell(text, options.dateOrder, referenceDate);
@@ -69,7 +75,8 @@ function parseSaleDate(text: string, event: EventRecord, options: ValueOptions):
 
 /** The server refuses attendance before the start, so it becomes a plan to attend. */
 function deferAttendance(values: TicketValues): TicketValues {
-  if (values.status !== 'attended' && !(values.status === 'given' && values.attended)) return values;
+  if (values.status !== 'attended' && !(values.status === 'given' && values.attended))
+    return values;
   return {
     ...values,
     status: values.status === 'given' ? 'given' : 'attendancePlanned',

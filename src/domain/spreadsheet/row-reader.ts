@@ -1,7 +1,12 @@
 import { parseAmountCents } from '../money';
 import type { ParseResult } from '../parse-result';
 import { isBlankCell, normalizeText, quoteCell } from './cell-text';
-import { type ColumnMatch, EVENT_KEY_FIELDS, type ImportField, isAmountField } from './import-fields';
+import {
+  type ColumnMatch,
+  EVENT_KEY_FIELDS,
+  type ImportField,
+  isAmountField,
+} from './import-fields';
 import type { TableRow } from './read-table';
 
 const TOTALS_LABEL_PATTERN = /^(?:\w+ )?(?:(?:sub)?totals?|sum|averages?|avg)(?: \w+){0,2}$/;
@@ -15,7 +20,10 @@ export interface RowReader extends TableRow {
   /** Returns an empty string for a field without a column. */
   getText(field: ImportField): string;
   /** Returns undefined for a blank cell, and throws a `RowError` for an invalid one. */
-  readCell<Value>(field: ImportField, parse: (text: string) => ParseResult<Value>): Value | undefined;
+  readCell<Value>(
+    field: ImportField,
+    parse: (text: string) => ParseResult<Value>,
+  ): Value | undefined;
   /** Formats as `Status “Cancelled”`. */
   describeCell(field: ImportField): string;
 }
@@ -74,7 +82,10 @@ function endsWithUnlabelledTotals(rows: TableRow[], columns: readonly ColumnMatc
 }
 
 /** Returns `rows` without totals and repeated headers. */
-export function listDataRows(rows: readonly TableRow[], columns: readonly ColumnMatch[]): TableRow[] {
+export function listDataRows(
+  rows: readonly TableRow[],
+  columns: readonly ColumnMatch[],
+): TableRow[] {
   const dataRows = rows.filter(
     (row) =>
       !isLabelledTotalsRow(row, columns) &&

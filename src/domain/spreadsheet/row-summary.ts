@@ -1,0 +1,65 @@
+import { parseISO } from 'date-fns/parseISO';
+
+import { formatMonthDay } from '../date-format';
+import { STATUS_LABELS } from '../labels';
+import type { Ticket } from '../models';
+import { formatCents } from '../money';
+import { type DisplayStatus, getDisplayStatus } from '../ticket-status';
+import { quoteCell } from './cell-text';
+import type { PlacedRow, PreviewRow } from './preview-model';
+
+export type PreviewFilter = 'all' | 'flagged' | 'unplaced' | 'overwrites';
+
+export const PREVIEW_FILTERS: Record<PreviewFilter, (row: PreviewRow) => boolean> = {
+  all: () => true,
+  flagged: (row) => row.kind === 'placed' && row.warnings.length > 0,
+  unplaced: (row) => row.kind === 'unplaced',
+  overwrites: (row) => row.kind === 'placed' && row.isIncluded && row.overwrites.length > 0,
+};
+
+interface RowSummary {
+  /** Null when the row's tickets differ in status. */
+  status: DisplayStatus | null;
+  /** The sold or list price of all the row's tickets. */
+  priceText: string | undefined;
+  details: string[];
+}
+
+type AmountKey = 'faceValueCents' | 'listPriceCents' | 'soldPriceCents' | 'feesCents';
+
+function sumAmounts(tickets: readonly Ticket[], key: AmountKey): number {
+  return tickets.reduce((sum, ticket) => sum + (ticket[key] ?? 0), 0);
+}
+
+function listDetails(tickets: readonly Ticket[], firstTicket: Ticket): string[] {
+  const { status, faceValueCents, saleDate, recipientName, buyerNote } = firstTicket;
+  const feesCents = sumAmounts(tickets, 'feesCents');
+  const eachSuffix = tickets.length > 1 ? ' each' : '';
+  return [
+    feesCents > 0 && `Fees ${formatCents(feesCents)}`,
+    firstTicket.platform,
+    saleDate && `Sold ${formatMonthDay(parseISO(saleDate))}`,
+    firstTicket.isPayoutReceived && 'Paid',
+    status === 'given' && firstTicket.attended && STATUS_LABELS.attended,
+    faceValueCents !== null && `Face ${formatCents(faceValueCents)}${eachSuffix}`,
+    recipientName,
+    buyerNote && quoteCell(buyerNote),
+  ].flatMap((detail) => detail || []);
+}
+
+/** Describes the tickets of `row` as they will be after the import. */
+export function summarizeRow({ changes }: PlacedRow): RowSummary {
+  const tickets = changes.map(({ after }) => after);
+  const [firstTicket] = tickets;
+  if (!firstTicket) throw new Error('row.changes must not be empty');
+
+  const status = getDisplayStatus(firstTicket);
+  const isUniform = tickets.every((ticket) => getDisplayStatus(ticket) === status);
+  const priceKey = status === 'sold' ? 'soldPriceCents' : 'listPriceCents';
+  return {
+    status: isUniform ? status : null,
+    priceText:
+      firstTicket[priceKey] === null ? undefined : formatCents(sumAmounts(tickets, priceKey)),
+    details: listDetails(tickets, firstTicket),
+  };
+}

@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card, RowGroup } from '@/components/ui/card';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { ToggleRow } from '@/components/ui/toggle';
+import type { EventRecord } from '@/domain/models';
+import { quoteCell } from '@/domain/spreadsheet/cell-text';
+import { FIELD_LABELS } from '@/domain/spreadsheet/import-fields';
+import { setColumnField } from '@/domain/spreadsheet/match-columns';
+
+import type { ImportEditor } from './use-import-preview';
+
+const DATE_ORDER_OPTIONS = [
+  { value: 'monthFirst', label: 'Month first' },
+  { value: 'dayFirst', label: 'Day first' },
+] as const;
+const SEAT_FIELD_OPTIONS = [
+  { value: 'seats', label: FIELD_LABELS.seats },
+  { value: 'quantity', label: FIELD_LABELS.quantity },
+] as const;
+
+interface QuestionCardProps {
+  title: string;
+  message: string;
+  isAnswered: boolean;
+  children: ReactNode;
+}
+
+function QuestionCard({ title, message, isAnswered, children }: QuestionCardProps): ReactElement {
+  return (
+    <Card className={isAnswered ? 'gap-2.5' : 'gap-2.5 border-transparent bg-warning/12'}>
+      <View accessible>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="secondary" color="muted">
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+interface ImportQuestionsProps {
+  events: readonly EventRecord[];
+  editor: ImportEditor;
+}
+
+/** The choices that the spreadsheet leaves open. Each shows only where it changes the result. */
+export function ImportQuestions({ events, editor }: ImportQuestionsProps): ReactElement {
+  const { options, preview, updateOptions } = editor;
+  const { columns } = options;
+  const ambiguousColumn = columns.find(({ isAmbiguous }) => isAmbiguous);
+  const canCountPreseason =
+    columns.some(({ field }) => field === 'gameNumber') &&
+    events.some((event) => event.gameType === 'pre' && event.isHome);
+
+  return (
+    <>
+      {preview.ambiguousDateText !== null && (
+        <QuestionCard
+          title="How are your dates written?"
+          message={`${quoteCell(preview.ambiguousDateText)} can be read two ways.`}
+          isAnswered={preview.dateOrder !== null}
+        >
+          <SegmentedControl
+            label="Date order"
+            className="bg-background"
+            options={DATE_ORDER_OPTIONS}
+            value={preview.dateOrder}
+            onChange={(dateOrder) => updateOptions(() => ({ dateOrder }))}
+          />
+        </QuestionCard>
+      )}
+      {ambiguousColumn && (
+        <QuestionCard
+          title={`What is in ${quoteCell(ambiguousColumn.header)}?`}
+          message="A 2 there could mean seat 2 or two seats."
+          isAnswered={false}
+        >
+          <SegmentedControl
+            label={`${ambiguousColumn.header} column`}
+            className="bg-background"
+            options={SEAT_FIELD_OPTIONS}
+            value={null}
+            onChange={(field) =>
+              updateOptions(() => ({
+                columns: setColumnField(columns, columns.indexOf(ambiguousColumn), field),
+              }))
+            }
+          />
+        </QuestionCard>
+      )}
+      {canCountPreseason && (
+        <RowGroup>
+          <ToggleRow
+            title="Count preseason games"
+            subtitle={`Game 1 is the ${options.isPreseasonCounted ? 'first preseason home game' : 'home opener'}`}
+            isOn={options.isPreseasonCounted}
+            onChange={(isPreseasonCounted) => updateOptions(() => ({ isPreseasonCounted }))}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
