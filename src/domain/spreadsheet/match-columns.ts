@@ -8,7 +8,8 @@ import { normalizeLocationLabel } from './parse-seats';
 import type { Table } from './read-table';
 
 const SAMPLE_CELL_COUNT = 50;
-const NUMBER_PATTERN = /^(?:game|gm|g|usd|cad)?[\s#$(-]*\d[\d\s.,)$]*(?:usd|cad)?$/i;
+const NUMBER_PATTERN =
+  /^(?:game|gm|g|ps?|pre(?:season)?|usd|cad)?[\s#$(-]*\d[\d\s.,)$]*(?:usd|cad)?$/i;
 
 /** Returns the first `limit` cells of a column that are not blank. */
 export function listColumnCells(table: Table, columnIndex: number, limit = Infinity): string[] {

@@ -113,6 +113,7 @@ function findWarning(
     const isUnexpected = !event.isHome && event.purchaseType === 'notPurchased';
     return isUnexpected ? 'This is an away game outside your package.' : undefined;
   }
+  if (opponentText === event.opponent) return undefined;
   if (/\bparking\b/i.test(opponentText)) return `${quoteCell(opponentText)} looks like parking.`;
   return opponentEvents.includes(event)
     ? undefined

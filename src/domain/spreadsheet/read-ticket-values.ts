@@ -18,6 +18,7 @@ import { RowError, type RowReader } from './row-reader';
 /** Puts a sale date without a year between 11 months before its game and 1 month after. */
 const SALE_REFERENCE_MONTHS = 5;
 const MAX_SALE_DISTANCE_DAYS = 730;
+const GIFT_RECIPIENT_PATTERN = /^(?:given|gave|gift|gifted|donated)(?: away)? to (.+)/i;
 const PLATFORM_ALIASES = new Map([
   ['sh', 'stubhub'],
   ['sg', 'seatgeek'],
@@ -47,6 +48,14 @@ function readText(reader: RowReader, field: ImportField, maxLength: number): str
     throw new RowError(`${reader.describeCell(field)}: Use up to ${limitText}.`);
   }
   return text || undefined;
+}
+
+/** Returns the name in a status such as `Gave to Sam`. */
+function findGiftRecipient(reader: RowReader): string | undefined {
+  const name = [reader.getText('status'), reader.getText('soldPrice')]
+    .map((text) => GIFT_RECIPIENT_PATTERN.exec(text)?.[1])
+    .find(Boolean);
+  return name && name.length <= MAX_TEXT_LENGTH ? name : undefined;
 }
 
 /** Returns the app's spelling of a known platform, or else `text`. */
@@ -109,7 +118,7 @@ export function readTicketValues(
     status,
     saleDate,
     platform: platform && !options.isFullExport ? respellPlatform(platform) : platform,
-    recipientName: readText(reader, 'recipientName', MAX_TEXT_LENGTH),
+    recipientName: readText(reader, 'recipientName', MAX_TEXT_LENGTH) ?? findGiftRecipient(reader),
     buyerNote: readText(reader, 'buyerNote', MAX_NOTE_LENGTH),
     warnings: [...stated.warnings, ...valueWarnings],
   };
