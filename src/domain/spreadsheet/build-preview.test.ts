@@ -47,13 +47,17 @@ describe('ledger shapes', () => {
     expect(previewText(PAYOUT_LEDGER, { includedRowNumbers: [3] }).totals.salesCents).toBe(19000);
   });
 
-  it.each(['Total,,190', ',Grand total:,190', ',,190', 'Date,Opponent,Price'])(
-    'ignores the last row %j',
-    (lastRow) => {
-      const text = `Date,Opponent,Price\n11/14/26,Flyers,100\n11/21/26,Rangers,90\n${lastRow}`;
-      expect(previewText(text).rows).toHaveLength(2);
-    },
-  );
+  it.each([
+    'Total,,190',
+    ',Grand total:,190',
+    ',,190',
+    'Date,Opponent,Price',
+    'December,,',
+    '-,-,$',
+  ])('ignores the last row %j', (lastRow) => {
+    const text = `Date,Opponent,Price\n11/14/26,Flyers,100\n11/21/26,Rangers,90\n${lastRow}`;
+    expect(previewText(text).rows).toHaveLength(2);
+  });
 
   it('lists a row without a game that is not a total', () => {
     expect(previewText('Date,Price\n11/14/26,100\n,90').rows[1].reason).toMatch(/no date/);
@@ -80,6 +84,8 @@ describe('ticket values', () => {
     ['Sold for', 'Went', { status: 'held', attended: true }],
     ['Sold for', 'Gave to Sam', { status: 'given', recipientName: 'Sam' }],
     ['Price;Sale date', '100;Jun 20', { saleDate: '2026-06-20' }],
+    ['Price', '1.242E+02', { soldPriceCents: 12420 }],
+    ['Face;Price;Payout', '80;;$0.00', { status: 'held', faceValueCents: 8000 }],
     ['Face;Price', '80;n/a', { status: 'held', faceValueCents: 8000 }],
   ])('reads %s with %s', (headers, cells, expectedTicket) => {
     expect(listChangedTickets(previewSeat(headers, cells))).toMatchObject([expectedTicket]);

@@ -1,5 +1,6 @@
 import type { Season } from '../models';
 import { hasTicketChanged } from './apply-values';
+import { listDataRows } from './data-rows';
 import { isFullExport, matchColumns } from './match-columns';
 import { createScheduleIndex } from './match-event';
 import { createLocationMatcher } from './match-seats';
@@ -13,7 +14,7 @@ import type {
   PreviewRow,
 } from './preview-model';
 import type { Table } from './read-table';
-import { createRowReader, listDataRows, type RowReader } from './row-reader';
+import { createRowReader, type RowReader } from './row-reader';
 
 export function createDefaultOptions(table: Table, season: Season): ImportOptions {
   return {

@@ -47,6 +47,7 @@ const HEADER_RULES: readonly HeaderRule[] = [
   createRule('soldPrice', '(sold|sales?|sell|selling|resale) (price|for|at|amount)|price sold'),
   createRule('soldPrice', 'sold|sales?|amount sold|gross( sales?| amount)?|revenue', 'number'),
   createRule('soldPrice', '(ticket )?price|amount'),
+  createRule('soldPrice', 'total', 'number'),
   createRule('fees', '((sell|seller|selling|service|platform|site) )?fees?|commission'),
   createRule('payout', '(net |your )?(payout|pay out|proceeds|earnings)( amount)?', 'number'),
   createRule('payout', 'net( amount| sales?| revenue)?|(amount )?received|after fees', 'number'),

@@ -51,6 +51,10 @@ describe('matchColumns', () => {
     });
   });
 
+  it('reads Price as per seat when another column holds price times quantity', () => {
+    expect(matchText('Date,Price,Qty,Total\n11/14/26,60,2,120')[1].amountBasis).toBe('perSeat');
+  });
+
   it('gives a field to the more specific of two columns', () => {
     const columns = matchText('Date,Event Date,Price,Sold for\n11/2/26,11/14/26,80,120');
     expect(listFields(columns)).toEqual([null, 'date', null, 'soldPrice']);

@@ -1,5 +1,6 @@
 import { ALL_COLUMNS, COLUMN_LABELS } from '../inventory/columns';
 import type { Season } from '../models';
+import { readAmountCents } from '../tickets/draft-fields';
 import { isBlankCell, normalizeText, parseWholeNumber } from './cell-text';
 import { type CellKind, findHeaderRules, guessAmountBasis } from './header-rules';
 import type { ColumnMatch, ImportField } from './import-fields';
@@ -63,14 +64,38 @@ function resolveSeatsColumn(column: ColumnMatch, cells: string[], season: Season
   return canBeSeats ? { ...column, isAmbiguous: true } : { ...column, field: 'quantity' };
 }
 
+/** Whether another column holds `priceIndex` times the quantity in each row for several seats. */
+function hasExtendedPriceColumn(table: Table, priceIndex: number, quantityIndex: number): boolean {
+  const getCents = (cell = ''): number => readAmountCents(cell) ?? 0;
+  const samples = table.rows
+    .slice(0, SAMPLE_CELL_COUNT)
+    .map(({ cells }) => ({
+      cells,
+      priceCents: getCents(cells[priceIndex]),
+      quantity: parseWholeNumber(cells[quantityIndex] ?? '') ?? 0,
+    }))
+    .filter(({ priceCents, quantity }) => priceCents > 0 && quantity > 1);
+  return (
+    samples.length > 0 &&
+    table.headers.some((_, index) =>
+      samples.every(
+        ({ cells, priceCents, quantity }) => getCents(cells[index]) === priceCents * quantity,
+      ),
+    )
+  );
+}
+
 /** Matches each column of `table` to a field by its header and, where that is vague, its cells. */
 export function matchColumns(table: Table, season: Season): ColumnMatch[] {
   const fields = assignFields(table);
   return table.headers.map((header, columnIndex) => {
-    const column = {
+    const isUnitPrice =
+      fields[columnIndex] === 'soldPrice' &&
+      hasExtendedPriceColumn(table, columnIndex, fields.indexOf('quantity'));
+    const column: ColumnMatch = {
       header: header || `Column ${columnIndex + 1}`,
       field: fields[columnIndex] ?? null,
-      amountBasis: guessAmountBasis(header),
+      amountBasis: isUnitPrice ? 'perSeat' : guessAmountBasis(header),
       isAmbiguous: false,
     };
     return column.field === 'seats' && !fields.includes('quantity')

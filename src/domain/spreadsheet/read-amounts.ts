@@ -13,8 +13,11 @@ export interface RowAmounts {
   warnings: string[];
 }
 
+const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:\.\d+)?e[+-]\d\d?$/i;
+
 function cleanAmountText(text: string, field: AmountField): string {
   const amountText = text.normalize('NFKC').replace(/usd|cad|\b(?:us|ca?)(?=\$)/i, '');
+  if (SCIENTIFIC_NOTATION_PATTERN.test(amountText)) return String(Number(amountText));
   // Statements of resale sites show fees as deductions: -15.00 or (15.00).
   return field === 'fees' ? amountText.replace(/^([\s$]*)[-−(]|\)$/g, '$1') : amountText;
 }
@@ -31,7 +34,7 @@ function readTotalCents(
   return reader.getColumn(field)?.amountBasis === 'perSeat' ? cents * seatCount : cents;
 }
 
-/** A payout beside a price gives the fees. Alone, it is the sold price less any stated fees. */
+/** A payout beside a price gives the fees. Without a price, the price is payout plus fees. */
 function applyPayout(amounts: RowAmounts, payoutCents: number): RowAmounts {
   const { soldPriceCents, feesCents } = amounts;
   if (soldPriceCents === undefined) {
@@ -67,6 +70,10 @@ export function readAmounts(reader: RowReader, seatCount: number): RowAmounts {
     warnings: [],
   };
   const payoutCents = readTotalCents(reader, 'payout', seatCount);
+  // A payout formula gives 0 beside the blank price of an unsold game.
+  const hasBlankPrice = reader.getColumn('soldPrice') && statedAmounts.soldPriceCents === undefined;
+  if (payoutCents === 0 && hasBlankPrice) return statedAmounts;
+
   const amounts =
     payoutCents === undefined ? statedAmounts : applyPayout(statedAmounts, payoutCents);
   if (
@@ -79,7 +86,8 @@ export function readAmounts(reader: RowReader, seatCount: number): RowAmounts {
 }
 
 /** Describes a sale whose amounts are valid but usually a mistake. */
-export function listSaleWarnings({ soldPriceCents = 0, feesCents = 0 }: RowAmounts): string[] {
+export function listSaleWarnings(amounts: RowAmounts): string[] {
+  const { soldPriceCents = 0, feesCents = 0, warnings } = amounts;
   if (soldPriceCents === 0) return ['The sold price is $0.'];
-  return feesCents > soldPriceCents ? ['The fees are more than the sold price.'] : [];
+  return feesCents > soldPriceCents ? ['The fees are more than the sold price.'] : warnings;
 }

@@ -107,7 +107,7 @@ export function readTicketValues(
   const platform = readText(reader, 'platform', MAX_TEXT_LENGTH);
   const saleDate = reader.readCell('saleDate', (text) => parseSaleDate(text, event, options));
 
-  const valueWarnings = [...amounts.warnings, ...listStatusWarnings(status, stated, amounts)];
+  const valueWarnings = listStatusWarnings(status, stated, amounts);
   if (status === 'sold' && !options.isFullExport) valueWarnings.push(...listSaleWarnings(amounts));
   if (saleDate && amounts.soldPriceCents === undefined && valueWarnings.length === 0) {
     valueWarnings.push('The row has a sale date but no sold price.');

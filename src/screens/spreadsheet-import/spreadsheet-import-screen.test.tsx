@@ -25,7 +25,9 @@ async function renderImport(seasonData = buildHockeySeason()) {
 
 async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 async function pasteCells(text) {

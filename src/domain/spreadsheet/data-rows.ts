@@ -1,0 +1,53 @@
+import { readAmountCents } from '../tickets/draft-fields';
+import { isBlankCell, normalizeText } from './cell-text';
+import { type ColumnMatch, EVENT_KEY_FIELDS, isAmountField } from './import-fields';
+import type { TableRow } from './read-table';
+
+const TOTALS_LABEL_PATTERN = /^(?:\w+ )?(?:(?:sub)?totals?|sum|averages?|avg)(?: \w+){0,2}$/;
+
+function sumCells(rows: readonly TableRow[], columnIndex: number): number {
+  return rows.reduce((sum, { cells }) => sum + (readAmountCents(cells[columnIndex] ?? '') ?? 0), 0);
+}
+
+function getEventKeyCells({ cells }: TableRow, columns: readonly ColumnMatch[]): string[] {
+  return cells.filter((cell, index) => {
+    const field = columns[index]?.field;
+    return cell !== '' && field && EVENT_KEY_FIELDS.includes(field);
+  });
+}
+
+function isLabelledTotalsRow(row: TableRow, columns: readonly ColumnMatch[]): boolean {
+  const keyCells = getEventKeyCells(row, columns);
+  const labels = keyCells.length > 0 ? keyCells : row.cells;
+  return labels.some((label) => TOTALS_LABEL_PATTERN.test(normalizeText(label)));
+}
+
+/** Whether the last of `rows` names no game and holds the sum of an amount column. */
+function endsWithUnlabelledTotals(rows: TableRow[], columns: readonly ColumnMatch[]): boolean {
+  const lastRow = rows.at(-1);
+  if (!lastRow || getEventKeyCells(lastRow, columns).length > 0) return false;
+  return columns.some(({ field }, columnIndex) => {
+    const totalCents = isAmountField(field) ? sumCells([lastRow], columnIndex) : 0;
+    return totalCents > 0 && totalCents === sumCells(rows.slice(0, -1), columnIndex);
+  });
+}
+
+/** Whether the row holds only placeholders, or one cell without a digit, such as `November`. */
+function isSubheadingRow({ cells }: TableRow): boolean {
+  const [firstCell = '', ...otherCells] = cells.filter((cell) => !isBlankCell(cell));
+  return otherCells.length === 0 && !/\d/.test(firstCell);
+}
+
+/** Returns `rows` without totals, subheadings and repeated headers. */
+export function listDataRows(
+  rows: readonly TableRow[],
+  columns: readonly ColumnMatch[],
+): TableRow[] {
+  const dataRows = rows.filter(
+    (row) =>
+      !isSubheadingRow(row) &&
+      !isLabelledTotalsRow(row, columns) &&
+      !row.cells.every((cell, index) => cell === '' || cell === columns[index]?.header),
+  );
+  return endsWithUnlabelledTotals(dataRows, columns) ? dataRows.slice(0, -1) : dataRows;
+}
