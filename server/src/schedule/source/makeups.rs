@@ -11,7 +11,7 @@ enum Evidence {
     /// The makeup's note names the date of the original.
     OriginalDate,
     /// The original is itself a makeup, and both notes name the same date.
-    SharedOriginalDate,
+    SharedOriginal,
     /// The original's note names the date of the makeup.
     MakeupDate,
 }
@@ -41,7 +41,7 @@ fn find_evidence(makeup: &GameDetails, original: &GameDetails) -> Option<Evidenc
     if named_date == Some(original.eastern_date().into()) {
         Some(Evidence::OriginalDate)
     } else if named_date.is_some() && named_date == parse_original_date(original_note) {
-        Some(Evidence::SharedOriginalDate)
+        Some(Evidence::SharedOriginal)
     } else if can_be_makeup && parse_makeup_date(original_note) == Some(makeup_date) {
         Some(Evidence::MakeupDate)
     } else {
