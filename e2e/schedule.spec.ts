@@ -62,7 +62,9 @@ test('acceptance check 11: a re-import moves a sold game and keeps its sale', as
   await chooseMenuItem(page, 'Refresh schedule');
 
   await expect(page.getByText('1 time changed')).toBeVisible();
-  await expect(page.getByRole('button', { name: /Sep 5, 8:45 PM/ })).toContainText('Sold $150');
+  await expect(page.getByRole('button', { name: /Sep 5, Home · 8:45 PM/ })).toContainText(
+    'Sold $150',
+  );
 });
 
 test('a sold game that is made up under a new id keeps its sale', async ({
@@ -77,7 +79,9 @@ test('a sold game that is made up under a new id keeps its sale', async ({
   await chooseMenuItem(page, 'Refresh schedule');
 
   await expect(page.getByText('1 game rescheduled')).toBeVisible();
-  await expect(page.getByRole('button', { name: /Sep 15, 7:10 PM/ })).toContainText('Sold $150');
+  await expect(page.getByRole('button', { name: /Sep 15, Home · 7:10 PM/ })).toContainText(
+    'Sold $150',
+  );
   await expect(page.getByRole('radio', { name: 'Upcoming · 17' })).toBeVisible();
 });
 
@@ -99,7 +103,9 @@ test('a TBD game shows the same date in Los Angeles and New York', async ({
 
   for (const timezoneId of ['America/Los_Angeles', 'America/New_York']) {
     const page = await openApp(`/seasons/${seasonId}`, { timezoneId });
-    await expect(page.getByRole('button', { name: `${expectedDate}, Time TBD` })).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: `${expectedDate}, Home · Time TBD` }),
+    ).toBeVisible();
   }
 });
 

@@ -60,9 +60,9 @@ pub enum ApiError {
     RateLimited(String),
     #[error("We couldn't send the e-mail. Check the address and try again.")]
     MailUnavailable,
-    #[error("The league's schedule isn't available right now. Nothing was changed.")]
+    #[error("The league’s schedule isn’t available right now. Nothing was changed.")]
     ScheduleSourceUnavailable(#[from] SourceError),
-    #[error("This season's schedule isn't published yet.")]
+    #[error("This season’s schedule isn’t published yet.")]
     ScheduleNotPublished,
     #[error("the database is unavailable")]
     DatabaseUnavailable(#[source] sqlx::Error),

@@ -26,7 +26,7 @@ describe('parseEventDraft', () => {
   it('links an opponent that names a team', () => {
     const values = parseEventDraft({ ...DRAFT, opponent: ' celtics ' }, [buildTeam()]);
 
-    expect(values).toMatchObject({ opponent: 'celtics', opponentTeamId: 'NBA-2' });
+    expect(values).toMatchObject({ opponent: 'Boston Celtics', opponentTeamId: 'NBA-2' });
   });
 
   it('drops the cost of a game in the package', () => {

@@ -55,7 +55,12 @@ export function convertEventToDraft(event: EventRecord): EventDraft {
   const { opponent, timeTbd, isHome, gameType, cancelled, purchaseType } = event;
   const start = getEventStart(event);
   return {
-    ...{ opponent, timeTbd, isHome, gameType, cancelled, purchaseType },
+    opponent,
+    timeTbd,
+    isHome,
+    gameType,
+    cancelled,
+    purchaseType,
     date: start,
     time: timeTbd ? set(start, DEFAULT_START_TIME) : start,
     venue: event.venue ?? '',
@@ -98,11 +103,16 @@ export function parseEventDraft(draft: EventDraft, teams: readonly Team[]): Even
   const opponent = parseOpponent(draft.opponent);
   const purchaseCost = parseAmountCents(purchaseType === 'separate' ? draft.purchaseCostText : '');
   if (!opponent.isValid || !purchaseCost.isValid) return null;
+  const opponentTeam = findTeamByName(teams, opponent.value);
   return {
-    ...{ timeTbd, isHome, gameType, cancelled, purchaseType },
+    timeTbd,
+    isHome,
+    gameType,
+    cancelled,
+    purchaseType,
     startsAt: getStartsAt(draft),
-    opponent: opponent.value,
-    opponentTeamId: findTeamByName(teams, opponent.value)?.id ?? null,
+    opponent: opponentTeam?.name ?? opponent.value,
+    opponentTeamId: opponentTeam?.id ?? null,
     venue: draft.venue.trim() || null,
     purchaseCostCents: purchaseCost.value,
   };

@@ -34,6 +34,10 @@ describe('searchTeams', () => {
     expect(searchAbbreviations('kansas')).toEqual(['KU', 'KC', 'ARK']);
   });
 
+  it('ranks the shorter of two names with one prefix first', () => {
+    expect(searchAbbreviations('kans')).toEqual(['KU', 'KC', 'ARK']);
+  });
+
   it('returns every team for a blank query', () => {
     expect(searchTeams(TEAMS, ' ')).toBe(TEAMS);
   });

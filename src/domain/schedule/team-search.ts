@@ -44,10 +44,14 @@ export function searchTeams(teams: readonly Team[], query: string): readonly Tea
   if (query.trim() === '') return teams;
   const queryWords = splitWords(query);
   if (queryWords.length === 0) return [];
+  // Among equal matches, the shortest name is the closest: Oklahoma before Oklahoma Baptist.
   return getSearchEntries(teams)
     .map((entry) => ({ team: entry.team, rank: getMatchRank(entry, queryWords) }))
     .filter(({ rank }) => rank >= 0)
-    .sort((first, second) => first.rank - second.rank)
+    .sort(
+      (first, second) =>
+        first.rank - second.rank || first.team.shortName.length - second.team.shortName.length,
+    )
     .map(({ team }) => team);
 }
 

@@ -12,7 +12,7 @@ import type { Team } from '@/domain/models';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { getErrorCode, getErrorMessage } from '@/lib/api/api-error';
 
-import type { Submission } from './use-season-submission';
+import type { Submission, SubmissionFailure } from './use-season-submission';
 import { WizardStep } from './wizard-step';
 
 interface FailureContent {
@@ -22,12 +22,16 @@ interface FailureContent {
   message: string;
 }
 
+function isNotPublished({ error }: SubmissionFailure): boolean {
+  return getErrorCode(error) === 'scheduleNotPublished';
+}
+
 function getFailureContent(
-  { error, wasOffline }: NonNullable<Submission['failure']>,
+  failure: SubmissionFailure,
   isManual: boolean,
   seasonName: string,
 ): FailureContent {
-  if (wasOffline) {
+  if (failure.wasOffline) {
     return {
       icon: 'cloud-offline',
       tone: 'warning',
@@ -35,7 +39,7 @@ function getFailureContent(
       message: 'You’re offline. Your answers are still here, so retry once you’re connected.',
     };
   }
-  if (getErrorCode(error) === 'scheduleNotPublished') {
+  if (isNotPublished(failure)) {
     return {
       icon: 'calendar',
       tone: 'primary',
@@ -47,14 +51,43 @@ function getFailureContent(
     icon: 'alert-circle',
     tone: 'error',
     title: isManual ? 'Couldn’t add the season' : 'Couldn’t import the schedule',
-    message: getErrorMessage(error),
+    message: getErrorMessage(failure.error),
   };
+}
+
+type SubmitSeason = (options: { isManual: boolean }) => void;
+
+interface FailureActionsProps {
+  failure: SubmissionFailure;
+  isManual: boolean;
+  onSubmit: SubmitSeason;
+}
+
+function FailureActions({ failure, isManual, onSubmit }: FailureActionsProps): ReactElement {
+  const isManualEntryPrimary = isNotPublished(failure);
+  return (
+    <>
+      <Button
+        label="Retry"
+        icon="refresh"
+        variant={isManualEntryPrimary ? 'secondary' : 'primary'}
+        onPress={() => onSubmit({ isManual })}
+      />
+      {!failure.wasOffline && !isManual && (
+        <Button
+          label="Add games manually"
+          variant={isManualEntryPrimary ? 'primary' : 'secondary'}
+          onPress={() => onSubmit({ isManual: true })}
+        />
+      )}
+    </>
+  );
 }
 
 interface SubmissionStatusProps {
   team: Team;
   submission: Submission;
-  onSubmit: (options: { isManual: boolean }) => void;
+  onSubmit: SubmitSeason;
 }
 
 /** The progress or the failure of the request that creates the season. */
@@ -73,14 +106,7 @@ export function SubmissionStatus({
         <View aria-live="polite" className="grow">
           {failure ? (
             <EmptyState {...getFailureContent(failure, isManual, seasonName)}>
-              <Button label="Retry" icon="refresh" onPress={() => onSubmit({ isManual })} />
-              {!failure.wasOffline && !isManual && (
-                <Button
-                  label="Add games manually"
-                  variant="secondary"
-                  onPress={() => onSubmit({ isManual: true })}
-                />
-              )}
+              <FailureActions failure={failure} isManual={isManual} onSubmit={onSubmit} />
             </EmptyState>
           ) : (
             <EmptyState

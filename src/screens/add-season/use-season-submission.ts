@@ -4,12 +4,17 @@ import type { NewSeason } from '@/domain/schedule/season-draft';
 import { createEmptySeason, importSchedule } from '@/lib/api/schedule';
 import { useAppStore } from '@/store/app-context';
 
+export interface SubmissionFailure {
+  error: unknown;
+  wasOffline: boolean;
+}
+
 export interface Submission {
   season: NewSeason;
   /** Whether the season is created with no games, for the holder to add them. */
   isManual: boolean;
   /** Null while the request is pending. */
-  failure: { error: unknown; wasOffline: boolean } | null;
+  failure: SubmissionFailure | null;
 }
 
 interface SeasonSubmission {

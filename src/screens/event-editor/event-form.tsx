@@ -1,24 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { DateTimeRow } from '@/components/date-time-row';
 import { ScreenContainer, ScreenScrollView } from '@/components/screen-container';
 import { ScreenHeader } from '@/components/screen-header';
 import { Button } from '@/components/ui/button';
-import { RowGroup } from '@/components/ui/card';
 import { confirmAction } from '@/components/ui/confirm-sheet';
-import { FormField } from '@/components/ui/form-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { showToast } from '@/components/ui/overlay-store';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { TextField } from '@/components/ui/text-field';
-import { ToggleRow } from '@/components/ui/toggle';
-import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import type { EventWithTickets, SeasonData } from '@/domain/models';
 import {
   buildEventChanges,
-  changeGameType,
-  changeHomeAway,
   convertEventToDraft,
   createEventDraft,
   describeEventDeletion,
@@ -35,17 +26,7 @@ import { useAppActions } from '@/store/app-context';
 
 import { OpponentField, useOpponentTeams } from './opponent-field';
 import { PurchaseFields } from './purchase-fields';
-
-const HOME_AWAY_OPTIONS = [
-  { value: 'home', label: 'Home' },
-  { value: 'away', label: 'Away' },
-] as const;
-
-const GAME_TYPE_OPTIONS = [
-  { value: 'pre', label: 'Preseason' },
-  { value: 'regular', label: 'Regular' },
-  { value: 'post', label: 'Postseason' },
-] as const;
+import { ScheduleFields } from './schedule-fields';
 
 interface EventFormProps {
   seasonData: SeasonData;
@@ -129,63 +110,19 @@ export function EventForm({ seasonData, event }: EventFormProps): ReactElement {
         />
       }
     >
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={{ paddingTop: 8 }}>
         <OpponentField
           teams={teams}
           value={draft.opponent}
           onChangeText={(opponent) => updateDraft({ opponent })}
           isErrorVisible={isErrorVisible}
         />
-        <SegmentedControl
-          label="Home or away"
-          options={HOME_AWAY_OPTIONS}
-          value={draft.isHome ? 'home' : 'away'}
-          onChange={(side) => setDraft(changeHomeAway(draft, side === 'home', homeVenue))}
+        <ScheduleFields
+          draft={draft}
+          onChange={updateDraft}
+          homeVenue={homeVenue}
+          isCancellable={event !== undefined}
         />
-        <RowGroup>
-          <DateTimeRow
-            mode="date"
-            label="Date"
-            value={draft.date}
-            onChange={(date) => updateDraft({ date })}
-          />
-          {!draft.timeTbd && (
-            <DateTimeRow
-              mode="time"
-              label="Start time"
-              value={draft.time}
-              onChange={(time) => updateDraft({ time })}
-            />
-          )}
-          <ToggleRow
-            title="Time TBD"
-            isOn={draft.timeTbd}
-            onChange={(timeTbd) => updateDraft({ timeTbd })}
-          />
-          {event && (
-            <ToggleRow
-              title="Cancelled"
-              isOn={draft.cancelled}
-              onChange={(cancelled) => updateDraft({ cancelled })}
-            />
-          )}
-        </RowGroup>
-        <TextField
-          label="Venue (optional)"
-          value={draft.venue}
-          onChangeText={(venue) => updateDraft({ venue })}
-          maxLength={MAX_TEXT_LENGTH}
-          autoCapitalize="words"
-          returnKeyType="done"
-        />
-        <FormField label="Type of game">
-          <SegmentedControl
-            label="Type of game"
-            options={GAME_TYPE_OPTIONS}
-            value={draft.gameType}
-            onChange={(gameType) => setDraft(changeGameType(draft, gameType))}
-          />
-        </FormField>
         <PurchaseFields draft={draft} onChange={updateDraft} isErrorVisible={isErrorVisible} />
       </ScreenScrollView>
     </ScreenContainer>

@@ -3,7 +3,7 @@ import { showToast } from '@/components/ui/overlay-store';
 import { formatCount, formatSeats } from '@/domain/labels';
 import type { SeasonData } from '@/domain/models';
 import { getSeatRemoval, type SeatRemoval } from '@/domain/schedule/seat-list';
-import { getErrorMessage, isPermanentError } from '@/lib/api/api-error';
+import { getErrorCode } from '@/lib/api/api-error';
 import { replaceSeats } from '@/lib/api/schedule';
 import { useAppStore } from '@/store/app-context';
 
@@ -44,9 +44,12 @@ export function useSeatChange(seasonData: SeasonData): (seats: string[]) => Prom
         expectedSoldTicketIds: removal.soldTicketIds,
       });
     } catch (error) {
-      if (!isPermanentError(error)) throw error;
+      if (getErrorCode(error) !== 'conflict') throw error;
       // A Retry would repeat the refused request; saving again asks with the current records.
-      showToast({ message: getErrorMessage(error), isError: true });
+      showToast({
+        message: 'A seat you removed was just sold on another phone. Check it and save again.',
+        isError: true,
+      });
       return false;
     }
     await actions.syncNow();
