@@ -134,6 +134,28 @@ test('a game added before the schedule is published is adopted by the import', a
   await expect(page.getByRole('radio', { name: 'Upcoming · 17' })).toBeVisible();
 });
 
+test('a manual game is edited and deleted from its game screen', async ({ openApp, account }) => {
+  const page = await openApp(`/seasons/${await account.api.importSeason(NEW_SEASON)}`);
+  const openEditor = async () => {
+    await getButton(page, 'Game options').click();
+    await getButton(page, 'Edit or delete game').click();
+  };
+  await chooseMenuItem(page, 'Add game');
+  await page.getByRole('textbox', { name: 'Opponent' }).fill('Alumni');
+  await getButton(page, 'Add game').click();
+  await page.getByRole('button', { name: /^vs Alumni/ }).click();
+
+  await openEditor();
+  await page.getByLabel('Start time').fill('13:15');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText(/1:15 PM/).filter({ visible: true })).toBeVisible();
+
+  await openEditor();
+  await getButton(page, 'Delete game').click();
+  await getButton(page.getByRole('dialog'), 'Delete game').click();
+  await expect(page.getByRole('radio', { name: 'Upcoming · 17' })).toBeVisible();
+});
+
 test('"Some home games" opens My games over Season Home', async ({ openApp }) => {
   const page = await openApp();
 

@@ -21,11 +21,15 @@ export function getTeamTimeZone(team: CatalogTeam): string {
   );
 }
 
+/** Creating a format costs far more than using one. */
+const offsetFormats = new Map<string, Intl.DateTimeFormat>();
+
 /** Returns the ISO timestamp of the wall-clock `time` (`19:05`) on `date` (`2027-04-02`). */
 export function convertToUtc(date: string, time: string, timeZone: string): string {
-  const wallClock = new Date(`${date}T${time}Z`);
-  const offset = wallClock
-    .toLocaleString('en-US', { timeZone, timeZoneName: 'longOffset' })
-    .split('GMT')[1];
+  const offsetFormat =
+    offsetFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
+  offsetFormats.set(timeZone, offsetFormat);
+  const offset = offsetFormat.format(new Date(`${date}T${time}Z`)).split('GMT')[1];
   return new Date(`${date}T${time}${offset}`).toISOString();
 }
