@@ -52,7 +52,16 @@ time small {
   text-align: right;
   white-space: nowrap;
 }
+/* The label overflows to the left, so that only the prices set the column's width. */
+th.price {
+  max-width: 0;
+  direction: rtl;
+}
+.tickets {
+  display: inline-block;
+}
 td.price {
+  width: 1%;
   font-size: 1rem;
 }
 

@@ -19,7 +19,7 @@
           {%- else -%}
           <span class="logo color-{{ self::get_background_color(None) }}" aria-hidden="true">{{ entry.event.get_opponent_initial() }}</span>
           {%- endif %}
-          <div>{{ entry.matchup }}{% call macros::disruption(entry.event) %}{% endcall %} <small>{{ entry.details }}</small></div>
+          <div>{{ entry.matchup }}{% call macros::disruption(entry.event) %}{% endcall %} <small>{% for detail in entry.event_details %}{{ detail }} · {% endfor %}<span class="tickets">{{ entry.tickets }}</span></small></div>
         </div>
       </th>
       {% if self.has_list_price() %}<td class="price">{{ entry.price }}{% if entry.is_price_per_seat %} <small>each</small>{% endif %}</td>{% endif %}

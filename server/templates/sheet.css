@@ -35,10 +35,10 @@
 }
 img.logo {
   padding: 5px;
-  background: white;
+  background: radial-gradient(closest-side, white calc(100% - 1px), transparent);
   color: var(--team);
   object-fit: contain;
-  overflow: visible;
+  clip-path: circle(50%);
 }
 /* An image has generated content only when it fails to load. */
 img.logo::before {
@@ -123,6 +123,7 @@ th {
 }
 thead th,
 caption,
+.totals-title,
 dt {
   color: var(--muted);
   font-size: 0.75rem;
@@ -148,6 +149,9 @@ tr {
   color: var(--error);
 }
 
+@page {
+  margin: 12mm;
+}
 @media print {
   .button,
   .app-link {

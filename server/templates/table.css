@@ -1,8 +1,11 @@
+.totals-title {
+  margin: 16px 0 8px;
+  font-family: inherit;
+}
 .totals {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-  margin-top: 14px;
 }
 .totals div {
   flex: 1 1 6.25rem;
@@ -82,6 +85,7 @@ thead th {
   border-bottom: 1px solid var(--border);
   background: var(--surface);
   letter-spacing: 0;
+  white-space: normal;
 }
 tfoot tr > * {
   border-top: 1px solid var(--border);
@@ -162,16 +166,13 @@ td.note {
   .totals div {
     padding: 14px 16px;
   }
-  thead th {
-    white-space: normal;
-  }
 }
 
 @page {
   size: landscape;
-  margin: 10mm;
 }
 @media print {
+  .totals-title,
   .totals {
     display: none;
   }

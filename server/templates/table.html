@@ -1,4 +1,5 @@
 {% if self.has_totals() %}
+<h3 class="totals-title">Totals</h3>
 <dl class="totals">
   {% for column in detail_columns %}{% if let Some(total) = column.total %}
   <div><dt>{{ column.label }}</dt><dd class="{{ column.class }}{% if total.is_negative() %} loss{% endif %}">{{ self::format_cents(total.clone()) }}</dd></div>

@@ -28,7 +28,8 @@ pub struct ListingMonth<'a> {
 pub struct ListingEntry<'a> {
     pub event: &'a SheetEvent,
     pub matchup: String,
-    pub details: String,
+    pub event_details: Vec<&'a str>,
+    pub tickets: String,
     pub price: String,
     pub is_price_per_seat: bool,
 }
@@ -48,28 +49,30 @@ fn get_text<'a>(sheet: &InventorySheet, row: &'a Row, column: SheetColumn) -> Op
     }
 }
 
-fn format_details(sheet: &InventorySheet, rows: &[&Row]) -> String {
-    let time = get_text(sheet, rows[0], SheetColumn::Time)
+fn list_event_details<'a>(sheet: &InventorySheet, row: &'a Row) -> Vec<&'a str> {
+    let time = get_text(sheet, row, SheetColumn::Time)
         .map(|time| if time == "TBD" { "Time TBD" } else { time });
-    let site = get_text(sheet, rows[0], SheetColumn::HomeAway)
+    let site = get_text(sheet, row, SheetColumn::HomeAway)
         .and_then(|site| (site == "Neutral").then_some("Neutral site"));
-    let seats: Vec<_> = rows
+    time.into_iter().chain(site).collect()
+}
+
+/// Formats as `Seats 7–8`, or as `2 tickets` when the seat column is hidden.
+fn format_tickets(sheet: &InventorySheet, rows: &[&Row]) -> String {
+    let seats: Option<Vec<_>> = rows
         .iter()
-        .filter_map(|row| get_text(sheet, row, SheetColumn::Seat))
+        .map(|row| get_text(sheet, row, SheetColumn::Seat))
         .collect();
-    let tickets = if seats.is_empty() {
-        format_ticket_count(rows.len())
-    } else {
-        format_seats(&seats)
-    };
-    let parts: Vec<_> = [time, site, Some(&tickets)].into_iter().flatten().collect();
-    parts.join(" · ")
+    seats.map_or_else(
+        || format_ticket_count(rows.len()),
+        |seats| format_seats(&seats),
+    )
 }
 
 fn build_entry<'a>(
     sheet: &InventorySheet,
     event: &'a SheetEvent,
-    rows: &[&Row],
+    rows: &[&'a Row],
 ) -> ListingEntry<'a> {
     let preposition = match get_text(sheet, rows[0], SheetColumn::HomeAway) {
         None => "",
@@ -80,7 +83,8 @@ fn build_entry<'a>(
     ListingEntry {
         event,
         matchup: format!("{preposition}{}", event.get_short_opponent()),
-        details: format_details(sheet, rows),
+        event_details: list_event_details(sheet, rows[0]),
+        tickets: format_tickets(sheet, rows),
         price: match list_price {
             Some(SheetValue::Cents(cents)) => format_cents(*cents).replace(".00", ""),
             _ if sheet.row_filter == RowFilter::Available => "Ask".to_owned(),

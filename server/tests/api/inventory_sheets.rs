@@ -4,7 +4,8 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::support::links::{format_link_path, format_sheet_path};
-use crate::support::{TestApp, TestClient, TestResponse};
+use crate::support::logs::{capture_logs, count_queries};
+use crate::support::{TestApp, TestClient, TestResponse, execute_sql};
 
 const BUYER_COLUMNS: [&str; 6] = ["time", "homeAway", "section", "row", "seat", "listPrice"];
 
@@ -112,7 +113,7 @@ impl Fixture {
     }
 
     async fn execute(&self, sql: &'static str) {
-        sqlx::raw_sql(sql).execute(&self.pool).await.unwrap();
+        execute_sql(&self.pool, sql).await;
     }
 
     async fn create_link(&self, settings: Value) -> Value {
@@ -240,9 +241,10 @@ async fn listing_splits_seats_with_different_visible_prices(pool: PgPool) {
 
     for expected in [
         "vs Red Sox",
-        "7:10 PM · Seat 9<",
+        "7:10 PM",
+        ">Seat 9<",
         ">$130<",
-        "7:10 PM · Seat 10<",
+        ">Seat 10<",
         ">Ask<",
     ] {
         assert!(html.contains(expected), "{expected}");
@@ -345,4 +347,35 @@ async fn revoked_unknown_and_malformed_slugs_return_410_in_every_format(pool: Pg
             assert_eq!(get_header(&response, "cache-control"), "no-store");
         }
     }
+}
+
+#[sqlx::test]
+async fn page_runs_three_queries(pool: PgPool) {
+    let fixture = Fixture::create(pool).await;
+    let path = format_sheet_path(&fixture.create_link(json!({})).await);
+
+    let query_count = count_queries(async {
+        fixture
+            .viewer
+            .get(&path)
+            .await
+            .assert_status(StatusCode::OK);
+    })
+    .await;
+
+    assert_eq!(query_count, 3);
+}
+
+#[sqlx::test]
+async fn logs_hold_no_slug(pool: PgPool) {
+    let fixture = Fixture::create(pool).await;
+    let link = fixture.create_link(json!({})).await;
+
+    let logs = capture_logs(async {
+        fixture.get_bodies(&link).await;
+    })
+    .await;
+
+    assert!(logs.contains("/s/{slug}"));
+    assert!(!logs.contains(link["slug"].as_str().unwrap()));
 }

@@ -20,7 +20,7 @@ export interface RowProps {
   scrollOffset: SharedValue<number>;
 }
 
-const CELL_CLASSES = 'grow justify-center px-2 py-1.5';
+const CELL_CLASSES = 'grow justify-center px-1.5 py-1.5';
 
 const styles = StyleSheet.create({ fixedCell: { zIndex: 1, flexDirection: 'row' } });
 

@@ -21,13 +21,14 @@ interface SheetTableProps {
 /** The sheet's rows, scrolling sideways beside a fixed game column. */
 export function SheetTable({ sheet, excerptRowCount }: SheetTableProps): ReactElement {
   const rows = useMemo(() => listTableRows(sheet), [sheet]);
-  const metrics = useTableMetrics(sheet);
+  const isExcerpt = excerptRowCount !== undefined;
+  const hasTotalsRow = !isExcerpt && hasTotals(sheet);
+  const metrics = useTableMetrics(sheet, hasTotalsRow);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollOffset.set(contentOffset.x);
   });
   const rowProps = { metrics, scrollOffset };
-  const isExcerpt = excerptRowCount !== undefined;
 
   return (
     <View className={mergeClassNames(CARD_CLASSES, !isExcerpt && 'flex-1')}>
@@ -60,7 +61,7 @@ export function SheetTable({ sheet, excerptRowCount }: SheetTableProps): ReactEl
               )}
             />
           )}
-          {!isExcerpt && hasTotals(sheet) && <TotalsRow totals={sheet.totals} {...rowProps} />}
+          {hasTotalsRow && <TotalsRow totals={sheet.totals} {...rowProps} />}
         </View>
       </Animated.ScrollView>
     </View>

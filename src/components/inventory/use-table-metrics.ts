@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { COLUMN_LABELS } from '@/domain/inventory/columns';
+import { getShortOpponent } from '@/domain/inventory/sheet-labels';
 import type { InventorySheet } from '@/domain/inventory/sheet-model';
 import { listScrollingColumns, type TableColumn } from '@/domain/inventory/table-layout';
 
@@ -17,37 +18,51 @@ export interface TableMetrics {
 }
 
 const MAX_FONT_SCALE = 2;
-const DATE_WIDTH = 52;
-const FIXED_WIDTH = 164;
-const MAX_FIXED_WINDOW_FRACTION = 0.52;
-const CELL_PADDING = 16;
-const HEADER_CHARACTER_WIDTH = 8.8;
+const DATE_WIDTH = 54;
+const MAX_FIXED_WINDOW_FRACTION = 0.54;
+const FIXED_CELL_PADDING = 16;
+const CELL_PADDING = 12;
+const HEADER_CHARACTER_WIDTH = 9.6;
 const VALUE_CHARACTER_WIDTH = 7.6;
+const STRONG_CHARACTER_WIDTH = 8.2;
+const STATUS_PILL_WIDTH = 72;
 /** Longer text wraps. */
 const MAX_LINE_LENGTH = 32;
-/** A status pill's own padding, in characters. */
-const PILL_PADDING_LENGTH = 1;
 
-function getContentWidth({ column, valueLength }: TableColumn): number {
-  const length = valueLength + (column === 'status' ? PILL_PADDING_LENGTH : 0);
+/** A header wraps between words. */
+function getContentWidth(
+  { column, valueLength, totalLength }: TableColumn,
+  hasTotalsRow: boolean,
+): number {
+  if (column === 'status') return STATUS_PILL_WIDTH;
+  const headerLength = Math.max(...COLUMN_LABELS[column].split(' ').map((word) => word.length));
   return Math.max(
-    COLUMN_LABELS[column].length * HEADER_CHARACTER_WIDTH,
-    Math.min(length, MAX_LINE_LENGTH) * VALUE_CHARACTER_WIDTH,
+    headerLength * HEADER_CHARACTER_WIDTH,
+    Math.min(valueLength, MAX_LINE_LENGTH) * VALUE_CHARACTER_WIDTH,
+    hasTotalsRow ? totalLength * STRONG_CHARACTER_WIDTH : 0,
+  );
+}
+
+function getOpponentWidth({ events }: InventorySheet): number {
+  return Math.max(
+    COLUMN_LABELS.opponent.length * HEADER_CHARACTER_WIDTH,
+    ...events.map((event) => getShortOpponent(event).length * STRONG_CHARACTER_WIDTH),
   );
 }
 
 /** Sizes the columns up front, because the rows of a virtualized list are laid out one by one. */
-export function useTableMetrics(sheet: InventorySheet): TableMetrics {
+export function useTableMetrics(sheet: InventorySheet, hasTotalsRow: boolean): TableMetrics {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   return useMemo(() => {
     const scale = Math.min(fontScale, MAX_FONT_SCALE);
+    const fixedWidth = (DATE_WIDTH + getOpponentWidth(sheet)) * scale + FIXED_CELL_PADDING;
     return {
-      fixedWidth: Math.min(FIXED_WIDTH * scale, windowWidth * MAX_FIXED_WINDOW_FRACTION),
+      fixedWidth: Math.min(fixedWidth, windowWidth * MAX_FIXED_WINDOW_FRACTION),
       dateWidth: DATE_WIDTH * scale,
       columns: listScrollingColumns(sheet).map((column) => ({
         ...column,
-        width: Math.ceil(getContentWidth(column) * scale) + CELL_PADDING,
+        width: Math.ceil(getContentWidth(column, hasTotalsRow) * scale) + CELL_PADDING,
       })),
     };
-  }, [sheet, fontScale, windowWidth]);
+  }, [sheet, hasTotalsRow, fontScale, windowWidth]);
 }

@@ -23,8 +23,6 @@ const MAX_FONT_SIZE_PT = 10;
 const MIN_PORTRAIT_FONT_SIZE_PT = 8;
 const AVERAGE_CHARACTER_WIDTH_EM = 0.52;
 const MAX_LINE_LENGTH = 32;
-/** With more columns than this, long text wraps at half the length to keep the font readable. */
-const DENSE_COLUMN_COUNT = 16;
 
 export const LINE_HEIGHT_EM = 1.25;
 export const ROW_PADDING_EM = 0.7;
@@ -32,11 +30,9 @@ export const ROW_PADDING_EM = 0.7;
 export const CELL_PADDING_LENGTH = 2;
 
 /** A header wraps between words, and its bold text needs an extra character. */
-function getLineLength({ column, valueLength }: TableColumn, columnCount: number): number {
+function getLineLength({ column, valueLength, totalLength }: TableColumn): number {
   const headerWordLengths = COLUMN_LABELS[column].split(' ').map((word) => word.length + 1);
-  const isDense = columnCount > DENSE_COLUMN_COUNT && column !== 'buyerNote';
-  const maxLength = isDense ? MAX_LINE_LENGTH / 2 : MAX_LINE_LENGTH;
-  return Math.max(...headerWordLengths, Math.min(valueLength, maxLength));
+  return Math.max(...headerWordLengths, totalLength + 1, Math.min(valueLength, MAX_LINE_LENGTH));
 }
 
 /** Word wrapping leaves part of each full line unused, so wrapped text counts a quarter longer. */
@@ -83,7 +79,7 @@ function paginateRows(
 export function layOutPdf(sheet: InventorySheet): PdfLayout {
   const columns = listTableColumns(sheet).map((column) => ({
     ...column,
-    lineLength: getLineLength(column, sheet.columns.length),
+    lineLength: getLineLength(column),
   }));
   const tableWidthEm =
     columns.reduce((sum, { lineLength }) => sum + lineLength + CELL_PADDING_LENGTH, 0) *

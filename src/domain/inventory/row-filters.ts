@@ -5,9 +5,9 @@ import type { RowFilter } from './sheet-model';
 
 export const ROW_FILTER_LABELS: Record<RowFilter, string> = {
   all: 'All games',
-  upcoming: 'Upcoming games',
-  available: 'Available tickets',
-  sold: 'Sold tickets',
+  upcoming: 'Upcoming',
+  available: 'Available',
+  sold: 'Sold',
 };
 
 export const ROW_FILTERS = Object.keys(ROW_FILTER_LABELS) as RowFilter[];

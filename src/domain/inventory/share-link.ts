@@ -29,7 +29,7 @@ export function buildLinkSettings(options: SheetOptions, texts: LinkTexts): Link
   };
 }
 
-/** Formats as `For a buyer`, or `Sold tickets, 12 columns` for options that match no preset. */
+/** Formats as `For a buyer`, or `Sold, 12 columns` for options that match no preset. */
 export function describeOptions(options: SheetOptions): string {
   const presetName = findPresetName(options);
   if (presetName) return PRESET_LABELS[presetName];

@@ -1,5 +1,6 @@
 import { formatCents } from '../money';
 import { AMOUNT_COLUMNS, REQUIRED_COLUMNS } from './columns';
+import { formatValue } from './format-value';
 import type { InventorySheet, SheetColumn, SheetEvent, SheetValue } from './sheet-model';
 
 export interface TableColumn {
@@ -8,8 +9,9 @@ export interface TableColumn {
   index: number;
   isAmount: boolean;
   totalCents: number | null;
-  /** The length of the longest formatted value, including the total. */
+  /** The length of the longest formatted value. */
   valueLength: number;
+  totalLength: number;
 }
 
 export interface TableRow {
@@ -44,7 +46,7 @@ export function listTableRows({ events }: InventorySheet): TableRow[] {
 /** Formats only the largest amount, because formatting every cell is slow on a large sheet. */
 function measureValues({ events, totals }: InventorySheet, index: number): number {
   let textLength = 0;
-  let largestCents = Math.abs(totals[index] ?? 0);
+  let largestCents = 0;
   for (const event of events) {
     for (const row of event.rows) {
       const value = row[index];
@@ -58,6 +60,7 @@ function measureValues({ events, totals }: InventorySheet, index: number): numbe
 export function listTableColumns(sheet: InventorySheet): TableColumn[] {
   return sheet.columns.map((column, index) => ({
     column,
+    totalLength: formatValue(column, sheet.totals[index] ?? null).length,
     index,
     isAmount: AMOUNT_COLUMNS.includes(column),
     totalCents: sheet.totals[index] ?? null,

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { isListingSheet } from '@/domain/inventory/listing';
 import { EMPTY_SHEET_TITLES } from '@/domain/inventory/sheet-labels';
-import type { InventorySheet } from '@/domain/inventory/sheet-model';
+import { countSheetRows, type InventorySheet } from '@/domain/inventory/sheet-model';
 import { getErrorMessage, isNetworkError } from '@/lib/api/api-error';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -22,9 +22,14 @@ import { usePublicSheet } from './use-public-sheet';
 
 /** Leaves part of the screen outside the table, from which the page itself can be scrolled. */
 const TABLE_WINDOW_FRACTION = 0.62;
+const TABLE_ROW_HEIGHT = 44;
+/** The header and the totals. */
+const FRAME_ROW_COUNT = 2;
 
 function SheetContent({ sheet }: { sheet: InventorySheet }): ReactElement {
-  const tableHeight = useWindowDimensions().height * TABLE_WINDOW_FRACTION;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const contentHeight = (countSheetRows(sheet) + FRAME_ROW_COUNT) * TABLE_ROW_HEIGHT * fontScale;
+  const tableHeight = Math.min(contentHeight, windowHeight * TABLE_WINDOW_FRACTION);
   const isEmpty = sheet.events.length === 0;
   if (!isEmpty && isListingSheet(sheet)) return <SheetListing sheet={sheet} />;
 

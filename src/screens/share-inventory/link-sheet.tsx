@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { AppText } from '@/components/ui/app-text';
@@ -10,6 +10,9 @@ import type { ShareLink } from '@/domain/models';
 import { fixedColors } from '@/lib/theme';
 
 import { useLinkSharing } from './use-link-sharing';
+
+// Inter's contextual alternates would draw an x between digits as a multiplication sign.
+const styles = StyleSheet.create({ url: { fontVariant: ['no-contextual'] } });
 
 interface LinkSheetProps {
   title: string;
@@ -50,7 +53,13 @@ function LinkSheet({ title, url, onClose }: LinkSheetProps): ReactElement {
           backgroundColor={fixedColors.white}
         />
       </View>
-      <AppText selectable variant="secondary" color="muted" className="text-center">
+      <AppText
+        selectable
+        variant="secondary"
+        color="muted"
+        className="text-center"
+        style={styles.url}
+      >
         {url}
       </AppText>
     </Sheet>

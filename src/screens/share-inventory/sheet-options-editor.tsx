@@ -24,7 +24,7 @@ import { formatCount } from '@/domain/labels';
 import { ColumnPicker } from './column-picker';
 import { DisclosureBanner } from './disclosure-banner';
 
-const EXCERPT_ROW_COUNT = 4;
+const EXCERPT_ROW_COUNT = 3;
 const PRESET_OPTIONS = PRESET_NAMES.map((value) => ({ value, label: PRESET_LABELS[value] }));
 const ROW_FILTER_SUBTITLES: Record<RowFilter, string> = {
   all: 'Every game that you have tickets for',
