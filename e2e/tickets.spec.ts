@@ -84,8 +84,14 @@ async function openSeasonHome({ account, openApp }, seats) {
 const HOME_GAME_ROW = /^vs .*Home/;
 
 for (const [seats, expectedValues] of [
-  [['7', '8'], ['2958 444 StubHub', '2959 444 StubHub']],
-  [['7', '8', '9', '10'], ['1479 222 StubHub', '1480 222 StubHub']],
+  [
+    ['7', '8'],
+    ['2958 444 StubHub', '2959 444 StubHub'],
+  ],
+  [
+    ['7', '8', '9', '10'],
+    ['1479 222 StubHub', '1480 222 StubHub'],
+  ],
 ]) {
   test(`selling ${seats.length} seats with platform and fee takes 4 taps`, async ({
     account,
@@ -99,7 +105,9 @@ for (const [seats, expectedValues] of [
     await phone.tapControl('StubHub', 'radio');
     await phone.tapControl('Save sale');
 
-    await phone.pollChangedTickets(['soldPriceCents', 'feesCents', 'platform']).toEqual(expectedValues);
+    await phone
+      .pollChangedTickets(['soldPriceCents', 'feesCents', 'platform'])
+      .toEqual(expectedValues);
     expect(phone.getTapCount()).toBeLessThanOrEqual(4);
   });
 }

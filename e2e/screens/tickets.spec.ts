@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { getControl, importUpcomingSeason, typeKeys } from '../support/ticket-seasons';
@@ -10,7 +12,7 @@ const SALE = {
   feesCents: 3675,
   saleDate: '2027-01-08',
 };
-const LONGEST_NAMED_TEAM_ID = 'NCAAF-316';
+const LONGEST_TEAM_NAME = 'North Carolina Wesleyan Battling Bishops';
 
 async function dismissSheet(page) {
   await getControl(page, 'Dismiss').tap({ position: { x: 100, y: 20 } });
@@ -97,26 +99,30 @@ test('a cancelled game with 20 seats, the largest amounts and the longest name',
   openApp,
 }) => {
   const seats = Array.from({ length: 20 }, (_, index) => String(101 + index));
-  const { homeEvents } = await importUpcomingSeason(account.api, {
-    teamId: LONGEST_NAMED_TEAM_ID,
+  const { seasonId, homeEvents } = await importUpcomingSeason(account.api, {
+    teamId: 'NFL-17',
     seats,
     section: 'Lower Level 112',
     faceValueCents: 10_000_000,
   });
-  const [event] = homeEvents;
-  await account.api.sendRequest('PUT', `/events/${event.id}`, {
+  const eventId = randomUUID();
+  const updatedAt = new Date().toISOString();
+  await account.api.sendRequest('PUT', `/events/${eventId}`, {
+    create: { seasonId, tickets: seats.map((seat) => ({ id: randomUUID(), seat })) },
+    purchase: { updatedAt, purchaseType: 'separate', purchaseCostCents: 10_000_000 },
     schedule: {
-      updatedAt: new Date().toISOString(),
-      startsAt: event.startsAt,
-      timeTbd: event.timeTbd,
-      opponent: 'Dickinson State University Blue Hawks',
+      updatedAt,
+      startsAt: homeEvents[0].startsAt,
+      timeTbd: false,
+      opponent: LONGEST_TEAM_NAME,
       isHome: true,
       gameType: 'post',
       cancelled: true,
     },
   });
+  const event = (await account.api.listEvents(seasonId)).find(({ id }) => id === eventId);
   await account.api.saveTickets([{ ...event.tickets[0], ...SALE, soldPriceCents: 10_000_000 }]);
-  const page = await openApp(`/games/${event.id}`);
+  const page = await openApp(`/games/${eventId}`);
   await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
   await captureScreen(page, 'event-detail-limits');
 

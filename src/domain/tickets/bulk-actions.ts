@@ -1,6 +1,7 @@
 import { type Change, mapToChanges } from '../change-set';
 import { formatCount, formatSeats, STATUS_LABELS } from '../labels';
 import type { Ticket } from '../models';
+import { markPayoutReceived } from '../seasons/pending-actions';
 import {
   type DisplayStatus,
   getDisplayStatus,
@@ -61,8 +62,8 @@ export const UNLIST: BulkAction = {
 
 export const MARK_PAYOUT_RECEIVED: BulkAction = {
   sourceStatuses: ['sold'],
-  updateTicket: (ticket) => ({ ...ticket, isPayoutReceived: true }),
-  outcome: 'marked paid out',
+  updateTicket: markPayoutReceived,
+  outcome: 'marked paid',
 };
 
 /**

@@ -11,7 +11,7 @@ import { type FeeDraft, findLastFeeRatePermille, getFeesText } from './platform-
 
 /**
  * The Ticket Editor's fields. A flag or sale detail that `status` rules out stays in the draft and
- * is dropped by `buildTicket`, so that retyping a price does not lose it.
+ * is dropped by `applyTicketDraft`, so that retyping a price does not lose it.
  */
 export interface TicketDraft extends FeeDraft {
   status: TicketStatus;
@@ -83,7 +83,7 @@ export function validateTicketDraft(draft: TicketDraft): FieldErrors<TicketAmoun
 }
 
 /** Applies `draft` to `ticket`. The result can be stored once `validateTicketDraft` has no errors. */
-export function buildTicket(ticket: Ticket, draft: TicketDraft): Ticket {
+export function applyTicketDraft(ticket: Ticket, draft: TicketDraft): Ticket {
   const { status } = draft;
   const isSold = status === 'sold';
   return {
@@ -108,6 +108,6 @@ export function hasDraftChanges(ticket: Ticket, draft: TicketDraft): boolean {
   return (
     draft.purchaseCostText !== '' ||
     findInvalidField(validateTicketDraft(draft)) !== undefined ||
-    JSON.stringify(buildTicket(ticket, draft)) !== JSON.stringify(ticket)
+    JSON.stringify(applyTicketDraft(ticket, draft)) !== JSON.stringify(ticket)
   );
 }

@@ -18,7 +18,7 @@ import { findInvalidField } from './draft-fields';
 import { rebaseTicketChange } from './rebase-change';
 import { createSaleDraft, parseSaleDraft } from './sale-draft';
 import {
-  buildTicket as buildDraftTicket,
+  applyTicketDraft,
   createTicketDraft,
   hasDraftChanges,
   validateTicketDraft,
@@ -92,7 +92,7 @@ const editorSave = fc.array(draftEdit, { maxLength: 8 }).map((edits) => (ticket)
     (current, edit) => edit(current),
     createTicketDraft([], ticket, TODAY),
   );
-  return findInvalidField(validateTicketDraft(draft)) ? ticket : buildDraftTicket(ticket, draft);
+  return findInvalidField(validateTicketDraft(draft)) ? ticket : applyTicketDraft(ticket, draft);
 });
 
 const saleFormSave = fc

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { openFaceValueForm } from '@/components/ticket-forms/face-value-form';
 import { openGiftForm } from '@/components/ticket-forms/gift-form';
@@ -22,6 +22,9 @@ import { mergeClassNames } from '@/lib/class-names';
 
 import { useBulkAction } from './use-bulk-action';
 
+/** Fits the longest word of a label at the default text size. */
+const MIN_TILE_WIDTH = 50;
+
 interface ActionTileProps {
   label: string;
   icon: IconName;
@@ -31,6 +34,7 @@ interface ActionTileProps {
 }
 
 function ActionTile({ label, icon, onPress, isOn }: ActionTileProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       label={label}
@@ -39,12 +43,13 @@ function ActionTile({ label, icon, onPress, isOn }: ActionTileProps): ReactEleme
       onPress={() => onPress()}
       className={mergeClassNames(
         CARD_CLASSES,
-        'min-h-[66px] min-w-11 grow items-center justify-center gap-1 px-1 py-2',
+        'grow basis-0 items-center gap-1 py-3',
         isOn && 'border-primary bg-primary',
       )}
+      style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
     >
       <Icon name={icon} size={22} color={isOn ? 'onPrimary' : 'primary'} />
-      <AppText variant="label" color={isOn ? 'onPrimary' : 'foreground'}>
+      <AppText variant="label" color={isOn ? 'onPrimary' : 'foreground'} className="text-center">
         {label}
       </AppText>
     </Touchable>

@@ -53,13 +53,16 @@ function TicketRow({ seasonData, ticket }: TicketRowProps): ReactElement {
     >
       <SeatTile seat={ticket.seat} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <StatusPill status={status} />
-          {price !== null && (
-            <AppText variant="bodyStrong" isTabular>
-              {price}
-            </AppText>
-          )}
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+            <StatusPill status={status} />
+            {price !== null && (
+              <AppText variant="bodyStrong" isTabular>
+                {price}
+              </AppText>
+            )}
+          </View>
+          <Icon name="chevron-forward" size={18} color="muted" />
         </View>
         {detail !== '' && (
           <AppText variant="secondary" color="muted" numberOfLines={2}>
@@ -72,7 +75,6 @@ function TicketRow({ seasonData, ticket }: TicketRowProps): ReactElement {
           </AppText>
         )}
       </View>
-      <Icon name="chevron-forward" size={18} color="muted" />
     </Touchable>
   );
 }

@@ -12,7 +12,11 @@ import { findOpponentTeam, formatMatchup } from '@/domain/labels';
 import type { EventWithTickets, SeasonData, Ticket } from '@/domain/models';
 import { previewChanges } from '@/domain/tickets/change-preview';
 import { buildPurchaseCostChanges, isPurchaseCostMissing } from '@/domain/tickets/purchase';
-import { buildTicket, hasDraftChanges, validateTicketDraft } from '@/domain/tickets/ticket-draft';
+import {
+  applyTicketDraft,
+  hasDraftChanges,
+  validateTicketDraft,
+} from '@/domain/tickets/ticket-draft';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useAppState } from '@/store/app-context';
 
@@ -44,7 +48,7 @@ export function TicketForm({
   const { originalTicket, draft, onChange } = useTicketDraft(ticket);
   const { bindField, focusField, submitForm } = useFormSubmit(validateTicketDraft(draft));
   const disableDiscardGuard = useDiscardGuard(hasDraftChanges(originalTicket, draft));
-  const editedTicket = buildTicket(originalTicket, draft);
+  const editedTicket = applyTicketDraft(originalTicket, draft);
   const changeSet = {
     events: buildPurchaseCostChanges(event, draft.purchaseCostText),
     tickets: [{ before: originalTicket, after: editedTicket }],
@@ -96,10 +100,7 @@ export function TicketForm({
         <StatusControl {...{ draft, onChange, focusField }} />
         <SaleSummary preview={previewChanges(seasonData, changeSet)} />
         <PriceFields {...{ draft, onChange, bindField }} />
-        <RecipientFields
-          {...{ draft, onChange }}
-          hasStoredName={originalTicket.recipientName !== null}
-        />
+        <RecipientFields {...{ draft, onChange, originalTicket }} />
         <DetailRows {...{ event, draft, onChange }} isAttended={editedTicket.attended} />
       </ScreenScrollView>
     </ScreenContainer>
