@@ -31,6 +31,11 @@ it('returns a listed ticket to held when its list price is cleared', () => {
   expect(setDraftListPrice(createDraft(listedTicket), '').status).toBe('held');
 });
 
+it('drops the platform of a cleared listing', () => {
+  const draft = setDraftListPrice(createDraft(listedTicket), '');
+  expect(applyTicketDraft(listedTicket, draft).platform).toBeNull();
+});
+
 it('leaves a sold ticket sold when its list price is cleared', () => {
   expect(setDraftListPrice(createDraft(soldTicket), '').status).toBe('sold');
 });

@@ -82,6 +82,12 @@ export function validateTicketDraft(draft: TicketDraft): FieldErrors<TicketAmoun
   };
 }
 
+/** The platform of a cleared listing or sale is dropped, unless the user has picked another. */
+function getSavedPlatform(ticket: Ticket, draft: TicketDraft): string | null {
+  const isCleared = draft.status === 'held' && ticket.status !== 'held';
+  return isCleared && draft.platform === ticket.platform ? null : readOptionalText(draft.platform);
+}
+
 /** Applies `draft` to `ticket`. The result can be stored once `validateTicketDraft` has no errors. */
 export function applyTicketDraft(ticket: Ticket, draft: TicketDraft): Ticket {
   const { status } = draft;
@@ -93,7 +99,7 @@ export function applyTicketDraft(ticket: Ticket, draft: TicketDraft): Ticket {
     listPriceCents: readAmountCents(draft.listPriceText),
     soldPriceCents: readAmountCents(draft.soldPriceText),
     feesCents: readAmountCents(getFeesText(draft, draft.soldPriceText)) ?? 0,
-    platform: readOptionalText(draft.platform),
+    platform: getSavedPlatform(ticket, draft),
     recipientName: readOptionalText(draft.recipientName),
     buyerNote: readOptionalText(draft.buyerNote),
     saleDate: isSold ? draft.saleDate : null,

@@ -31,9 +31,10 @@ interface ActionTileProps {
   onPress: () => void;
   /** Makes the tile a toggle. */
   isOn?: boolean;
+  isWide?: boolean;
 }
 
-function ActionTile({ label, icon, onPress, isOn }: ActionTileProps): ReactElement {
+function ActionTile({ label, icon, onPress, isOn, isWide }: ActionTileProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <Touchable
@@ -43,7 +44,8 @@ function ActionTile({ label, icon, onPress, isOn }: ActionTileProps): ReactEleme
       onPress={() => onPress()}
       className={mergeClassNames(
         CARD_CLASSES,
-        'grow basis-0 items-center gap-1 py-3',
+        'basis-0 items-center gap-1 py-3',
+        isWide ? 'grow-[1.2] px-1' : 'grow',
         isOn && 'border-primary bg-primary',
       )}
       style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
@@ -91,6 +93,7 @@ export function SeatActionTiles({ event }: { event: EventWithTickets }): ReactEl
       )}
       <ActionTile
         label="Face value"
+        isWide
         icon="ticket-outline"
         onPress={() => openFaceValueForm([event.id])}
       />

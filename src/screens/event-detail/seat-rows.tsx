@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { StatusPill } from '@/components/status-pill';
 import { AppText } from '@/components/ui/app-text';
@@ -16,6 +16,9 @@ import { summarizeTicket } from '@/domain/tickets/ticket-summary';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { mergeClassNames } from '@/lib/class-names';
 import { useAppActions } from '@/store/app-context';
+
+/** Below this window width, divided by the font scale, the price shares the status pill's line. */
+const MIN_WIDTH_FOR_PRICE_COLUMN = 360;
 
 function SeatTile({ seat, isDeleted }: { seat: string; isDeleted?: boolean }): ReactElement {
   return (
@@ -42,6 +45,13 @@ function TicketRow({ seasonData, ticket }: TicketRowProps): ReactElement {
   const status = getDisplayStatus(ticket);
   const { price, detail, profit } = summarizeTicket(seasonData, ticket);
   const label = [`Seat ${ticket.seat}`, STATUS_LABELS[status], price, detail, profit?.text];
+  const { width, fontScale } = useWindowDimensions();
+  const hasPriceColumn = width / fontScale >= MIN_WIDTH_FOR_PRICE_COLUMN;
+  const priceText = price !== null && (
+    <AppText variant="bodyStrong" isTabular>
+      {price}
+    </AppText>
+  );
 
   return (
     <Touchable
@@ -53,16 +63,9 @@ function TicketRow({ seasonData, ticket }: TicketRowProps): ReactElement {
     >
       <SeatTile seat={ticket.seat} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-            <StatusPill status={status} />
-            {price !== null && (
-              <AppText variant="bodyStrong" isTabular>
-                {price}
-              </AppText>
-            )}
-          </View>
-          <Icon name="chevron-forward" size={18} color="muted" />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <StatusPill status={status} />
+          {!hasPriceColumn && priceText}
         </View>
         {detail !== '' && (
           <AppText variant="secondary" color="muted" numberOfLines={2}>
@@ -75,6 +78,8 @@ function TicketRow({ seasonData, ticket }: TicketRowProps): ReactElement {
           </AppText>
         )}
       </View>
+      {hasPriceColumn && priceText}
+      <Icon name="chevron-forward" size={18} color="muted" />
     </Touchable>
   );
 }

@@ -25,8 +25,8 @@ export function DeleteTicketButton({ ticket, onConfirm }: DeleteTicketButtonProp
     const { soldPriceCents } = ticket;
     const records = soldPriceCents === null ? 'prices' : `${formatCents(soldPriceCents)} sale`;
     const isConfirmed = await confirmAction({
-      title: `Delete the ticket for seat ${ticket.seat}?`,
-      message: `Its ${records} and notes are removed for good. You can add the seat back later.`,
+      title: 'Delete this ticket?',
+      message: `Its ${records} and notes are removed for good. You can add seat ${ticket.seat} back later.`,
       confirmLabel: 'Delete ticket',
       isDestructive: true,
     });
