@@ -1,7 +1,8 @@
 import { normalizeText } from './cell-text';
 import type { AmountBasis, ImportField } from './import-fields';
 
-export type CellKind = 'number' | 'date' | 'text';
+/** A `count` is a whole `number` that does not exceed the season's seat count. */
+export type CellKind = 'number' | 'count' | 'date' | 'text';
 
 interface HeaderRule {
   field: ImportField;
@@ -34,11 +35,19 @@ const HEADER_RULES: readonly HeaderRule[] = [
   createRule('opponent', 'game|event|team', 'text'),
   createRule('gameNumber', '(home )?(game|gm) (no|num|number)|home game'),
   createRule('gameNumber', 'game|gm', 'number'),
-  createRule('section', 'section|sect?'),
-  createRule('row', 'row'),
-  createRule('seats', 'seats?( s| nos?| numbers?)?'),
-  createRule('quantity', '(qty|quantity)( sold)?|(number |no )?of (seats|tickets|tix)'),
+  createRule('section', '(section|sect?)( number)?'),
+  createRule('section', '(section|sect?) (and )?row( seats?)?'),
+  createRule('row', 'row( number)?'),
+  createRule('seats', 'seats?( s| nos?| numbers?( s)?| location)?'),
+  createRule('seats', '(first|start|low|from) seat|seat (from|start|low)'),
+  createRule('lastSeat', '(last|end|high|to) seat|seat (to|thru|end|high)'),
+  createRule(
+    'quantity',
+    '(qty|quantity)( sold)?|(number|num|no)( of)? (seats|tickets|tix|sold)( sold)?',
+  ),
+  createRule('quantity', 'sold', 'count'),
   createRule('quantity', '(seats?|tickets?) (sold|count|qty|quantity)|tickets|tix', 'number'),
+  createRule('seats', 'tickets|tix'),
   createRule('status', '((ticket|sale|order|listing) )?status'),
   createRule('status', 'sold|outcome|disposition|action|plan|use|usage', 'text'),
   createRule('faceValue', 'face( value| price)?|fv'),
@@ -64,7 +73,7 @@ const HEADER_RULES: readonly HeaderRule[] = [
 
 /** Returns the rules that match `header`, each with its priority; 0 is the highest. */
 export function findHeaderRules(header: string): (HeaderRule & { priority: number })[] {
-  const name = normalizeText(header);
+  const name = normalizeText(header.replace('#', ' number '));
   const unqualifiedName = normalizeText(
     name.replace(CURRENCY_PATTERN, '').replace(TOTAL_PATTERN, '').replace(PER_SEAT_PATTERN, ''),
   );

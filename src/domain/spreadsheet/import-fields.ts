@@ -7,6 +7,7 @@ export const FIELD_LABELS = {
   section: 'Section',
   row: 'Row',
   seats: 'Seat numbers',
+  lastSeat: 'Last seat',
   quantity: 'Number of seats',
   status: 'Status',
   faceValue: 'Face value',

@@ -17,6 +17,8 @@ describe('matchColumns', () => {
     ['Total Sale Price (USD)', '120', 'soldPrice'],
     ['Ticket Price', '120', 'soldPrice'],
     ['Sold', '$120.00', 'soldPrice'],
+    ['Sold', '2', 'quantity'],
+    ['# Sold', '12', 'quantity'],
     ['Sold?', 'Yes', 'status'],
     ['Sold', '11/2/26', 'saleDate'],
     ['Sold on', 'StubHub', 'platform'],

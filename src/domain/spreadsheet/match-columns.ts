@@ -30,19 +30,27 @@ function getCellKind(cell: string): CellKind {
 }
 
 /** Ties go to `number`, which is therefore also the kind of an empty column. */
-function getColumnKind(table: Table, columnIndex: number): CellKind {
-  const kinds = listColumnCells(table, columnIndex, SAMPLE_CELL_COUNT).map(getCellKind);
+function getDominantKind(cells: readonly string[]): CellKind {
+  const kinds = cells.map(getCellKind);
   const countCells = (kind: CellKind): number => kinds.filter((other) => other === kind).length;
   return (['number', 'date', 'text'] as const).reduce((bestKind, kind) =>
     countCells(kind) > countCells(bestKind) ? kind : bestKind,
   );
 }
 
-function assignFields(table: Table): (ImportField | null)[] {
+function listColumnKinds(table: Table, columnIndex: number, season: Season): CellKind[] {
+  const cells = listColumnCells(table, columnIndex);
+  const isCount =
+    cells.length > 0 &&
+    cells.every((cell) => (parseWholeNumber(cell) ?? Infinity) <= season.seats.length);
+  return isCount ? ['number', 'count'] : [getDominantKind(cells.slice(0, SAMPLE_CELL_COUNT))];
+}
+
+function assignFields(table: Table, season: Season): (ImportField | null)[] {
   const candidates = table.headers.flatMap((header, columnIndex) => {
-    const columnKind = getColumnKind(table, columnIndex);
+    const columnKinds = listColumnKinds(table, columnIndex, season);
     return findHeaderRules(header)
-      .filter(({ cellKind }) => cellKind === undefined || cellKind === columnKind)
+      .filter(({ cellKind }) => cellKind === undefined || columnKinds.includes(cellKind))
       .map(({ field, priority }) => ({ field, priority, columnIndex }));
   });
   const fields = table.headers.map((): ImportField | null => null);
@@ -87,7 +95,7 @@ function hasExtendedPriceColumn(table: Table, priceIndex: number, quantityIndex:
 
 /** Matches each column of `table` to a field by its header and, where that is vague, its cells. */
 export function matchColumns(table: Table, season: Season): ColumnMatch[] {
-  const fields = assignFields(table);
+  const fields = assignFields(table, season);
   return table.headers.map((header, columnIndex) => {
     const isUnitPrice =
       fields[columnIndex] === 'soldPrice' &&

@@ -27,6 +27,10 @@ describe('seats', () => {
     },
   );
 
+  it('reads a range from a first and a last seat column', () => {
+    expect(listSales('Date,Seat From,Seat To,Price\n11/14/26,7,8,100')).toHaveLength(2);
+  });
+
   it('takes seats in order for a quantity', () => {
     expect(listSales('Date,Qty,Price\n11/14/26,1,100\n11/14/26,1,90')).toEqual([
       ['7', 10000],
@@ -93,6 +97,12 @@ describe('sections', () => {
   it('imports the rows of a claimed label', () => {
     const preview = previewText(text, { claimedLocations: ['Lower Level 312, Row 4'] });
     expect(preview.totals.salesCents).toBe(30000);
+  });
+
+  it('reads section, row and seat from one cell', () => {
+    const combinedText =
+      'Game;Tickets;Price\n1;Sec 312, Row 4, Seat 8;100\n2;Sec 9 Row 4 Seat 8;90';
+    expect(listSales(combinedText)).toEqual([['8', 10000]]);
   });
 
   it('accepts the only section of a file when the season has none', () => {

@@ -58,7 +58,10 @@ function findTickets(event: EventWithTickets, seats: readonly string[]): Ticket[
 /** Reads which tickets of `event` the row covers. Throws a `RowError` for an invalid row. */
 export function readTicketRequest(reader: RowReader, event: EventWithTickets): TicketRequest {
   if (event.tickets.length === 0) throw new RowError('You have no tickets for this game.');
-  const seatRequest = reader.readCell('seats', parseSeatCell);
+  const lastSeat = reader.getText('lastSeat');
+  const seatRequest = reader.readCell('seats', (text) =>
+    parseSeatCell(isBlankCell(lastSeat) ? text : `${text}-${lastSeat}`),
+  );
   if (seatRequest && reader.getColumn('seats')?.isAmbiguous) {
     throw new RowError(
       `${reader.describeCell('seats')} could be a seat number or a number of seats. Choose which it is.`,

@@ -1,6 +1,7 @@
 import type { ParseResult } from '../parse-result';
 import { parseSeatList } from '../schedule/seat-list';
 import { normalizeText, parseWholeNumber } from './cell-text';
+import type { ImportField } from './import-fields';
 
 /** The seats that a row asks for. Without either property, it covers every seat. */
 interface SeatRequest {
@@ -11,6 +12,15 @@ interface SeatRequest {
 const QUANTITY_PATTERN = /^(?:x ?(\d+)|(\d+) ?(?:x|seats?|tickets?|tix))$/;
 /** Matches the `6-May` that a spreadsheet program turns the range `5-6` into. */
 const DATE_LIKE_PATTERN = /^(?:\d{1,2}-[a-z]{3}|[a-z]{3}-\d{1,2}|\d{1,2}\/\d{1,2}\/\d{2,4})$/i;
+const COMBINED_LOCATION_PATTERN = /^(.{1,40}?)[\s,/]+row:? ?(\w+)(?:[\s,/]+seats?:? ?(.+))?$/i;
+
+/** Splits a cell such as `Sec 120, Row 9, Seats 5-6`. Returns undefined for any other `text`. */
+export function splitCombinedLocation(
+  text: string,
+): Partial<Record<ImportField, string>> | undefined {
+  const [, section, row, seats] = COMBINED_LOCATION_PATTERN.exec(text) ?? [];
+  return section === undefined ? undefined : { section, row, seats };
+}
 
 function findQuantityPhrase(text: string): number | null {
   const phrase = normalizeText(text);

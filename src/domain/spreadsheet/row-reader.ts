@@ -1,6 +1,7 @@
 import type { ParseResult } from '../parse-result';
 import { isBlankCell, quoteCell } from './cell-text';
-import type { ColumnMatch, ImportField } from './import-fields';
+import { type ColumnMatch, FIELD_LABELS, type ImportField } from './import-fields';
+import { splitCombinedLocation } from './parse-seats';
 import type { TableRow } from './read-table';
 
 /** Makes a row unplaceable. Its message is shown to the holder. */
@@ -24,9 +25,12 @@ export function createRowReader(row: TableRow, columns: readonly ColumnMatch[]):
   const findIndex = (field: ImportField): number =>
     columns.findIndex((column) => column.field === field);
   const getColumn = (field: ImportField): ColumnMatch | undefined => columns[findIndex(field)];
-  const getText = (field: ImportField): string => row.cells[findIndex(field)] ?? '';
+  const getCell = (field: ImportField): string => row.cells[findIndex(field)] ?? '';
+  const locationField = getColumn('section') ? 'section' : 'seats';
+  const location = getColumn('row') ? undefined : splitCombinedLocation(getCell(locationField));
+  const getText = (field: ImportField): string => location?.[field] ?? getCell(field);
   const describeCell = (field: ImportField): string =>
-    `${getColumn(field)?.header} ${quoteCell(getText(field))}`;
+    `${getColumn(field)?.header ?? FIELD_LABELS[field]} ${quoteCell(getText(field))}`;
 
   return {
     ...row,
