@@ -69,7 +69,7 @@ function ColumnRow({
             {header}
           </AppText>
           <AppText variant="secondary" color="muted" numberOfLines={1}>
-            {sampleCells.join(' · ') || 'Empty'}
+            {[...new Set(sampleCells)].join(' · ') || 'Empty'}
           </AppText>
         </View>
         <View className="max-w-[60%] flex-row items-center gap-1.5">

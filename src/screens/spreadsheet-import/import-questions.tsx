@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card, RowGroup } from '@/components/ui/card';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Chip, ChipGroup } from '@/components/ui/chip';
 import { ToggleRow } from '@/components/ui/toggle';
 import type { EventRecord } from '@/domain/models';
 import { quoteCell } from '@/domain/spreadsheet/cell-text';
@@ -21,23 +21,41 @@ const SEAT_FIELD_OPTIONS = [
   { value: 'quantity', label: FIELD_LABELS.quantity },
 ] as const;
 
-interface QuestionCardProps {
+interface QuestionCardProps<Value> {
   title: string;
   message: string;
-  isAnswered: boolean;
-  children: ReactNode;
+  options: readonly { value: Value; label: string }[];
+  /** Null while the question is open. */
+  value: Value | null;
+  onChange: (value: Value) => void;
 }
 
-function QuestionCard({ title, message, isAnswered, children }: QuestionCardProps): ReactElement {
+function QuestionCard<Value>({
+  title,
+  message,
+  options,
+  value,
+  onChange,
+}: QuestionCardProps<Value>): ReactElement {
   return (
-    <Card className={isAnswered ? 'gap-2.5' : 'gap-2.5 border-transparent bg-warning/12'}>
+    <Card className={value === null ? 'gap-1.5 border-warning pb-2.5' : 'gap-1.5 pb-2.5'}>
       <View accessible>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="secondary" color="muted">
           {message}
         </AppText>
       </View>
-      {children}
+      <ChipGroup>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ChipGroup>
     </Card>
   );
 }
@@ -62,35 +80,23 @@ export function ImportQuestions({ events, editor }: ImportQuestionsProps): React
         <QuestionCard
           title="How are your dates written?"
           message={`${quoteCell(preview.ambiguousDateText)} can be read two ways.`}
-          isAnswered={preview.dateOrder !== null}
-        >
-          <SegmentedControl
-            label="Date order"
-            className="bg-background"
-            options={DATE_ORDER_OPTIONS}
-            value={preview.dateOrder}
-            onChange={(dateOrder) => updateOptions(() => ({ dateOrder }))}
-          />
-        </QuestionCard>
+          options={DATE_ORDER_OPTIONS}
+          value={preview.dateOrder}
+          onChange={(dateOrder) => updateOptions(() => ({ dateOrder }))}
+        />
       )}
       {ambiguousColumn && (
         <QuestionCard
           title={`What is in ${quoteCell(ambiguousColumn.header)}?`}
           message="A 2 there could mean seat 2 or two seats."
-          isAnswered={false}
-        >
-          <SegmentedControl
-            label={`${ambiguousColumn.header} column`}
-            className="bg-background"
-            options={SEAT_FIELD_OPTIONS}
-            value={null}
-            onChange={(field) =>
-              updateOptions(() => ({
-                columns: setColumnField(columns, columns.indexOf(ambiguousColumn), field),
-              }))
-            }
-          />
-        </QuestionCard>
+          options={SEAT_FIELD_OPTIONS}
+          value={null}
+          onChange={(field) =>
+            updateOptions(() => ({
+              columns: setColumnField(columns, columns.indexOf(ambiguousColumn), field),
+            }))
+          }
+        />
       )}
       {canCountPreseason && (
         <RowGroup>

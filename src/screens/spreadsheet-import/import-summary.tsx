@@ -13,6 +13,8 @@ import { type ColumnMatch, isAmountField } from '@/domain/spreadsheet/import-fie
 
 import type { ImportEditor } from './use-import-preview';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface ImportSummaryProps {
   sourceName: string;
   seasonData: SeasonData;
@@ -27,6 +29,7 @@ function formatAmountBases(columns: readonly ColumnMatch[]): string {
     .map(
       ({ header, amountBasis }) => `${header}: ${amountBasis === 'total' ? 'total' : 'per seat'}`,
     )
+    .map((text) => text.replace(/ /g, NO_BREAK_SPACE))
     .join(' · ');
 }
 

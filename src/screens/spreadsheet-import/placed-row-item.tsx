@@ -22,10 +22,18 @@ interface PlacedRowItemProps {
   updateOptions: UpdateOptions;
 }
 
+function OutcomePill({ row }: { row: PlacedRow }): ReactElement | null {
+  const { status, priceText } = summarizeRow(row);
+  if (!row.hasChanges) return <Pill label="No change" tone="muted" />;
+  if (!row.isIncluded)
+    return <Pill label={priceText ? `${priceText} left out` : 'Left out'} tone="muted" />;
+  return status && <StatusPill status={status} detail={priceText} />;
+}
+
 function RowOutcome({ row }: { row: PlacedRow }): ReactElement {
   const { event, changes, overwrites } = row;
   const opponentTeam = useAppState((state) => findOpponentTeam(event, state.data.teamsById));
-  const { status, priceText, details } = summarizeRow(row);
+  const { details } = summarizeRow(row);
   const seatsText = formatSeats(changes.map(({ after }) => after.seat));
 
   return (
@@ -34,8 +42,7 @@ function RowOutcome({ row }: { row: PlacedRow }): ReactElement {
         <AppText variant="bodyStrong" className="shrink">
           {formatMatchup(event, opponentTeam)}
         </AppText>
-        {!row.hasChanges && <Pill label="No change" tone="muted" />}
-        {row.hasChanges && status && <StatusPill status={status} detail={priceText} />}
+        <OutcomePill row={row} />
       </View>
       <AppText variant="secondary" color="muted">
         {[formatEventTime(event), seatsText, ...details].join(' · ')}
@@ -69,7 +76,7 @@ function IncludeToggle({ row, updateOptions }: PlacedRowItemProps): ReactElement
     >
       <View className="flex-1">
         <AppText variant="secondaryStrong" color="warning">
-          {`Row ${rowNumber} is ${isIncluded ? 'included' : 'left out'}`}
+          {`Include row ${rowNumber}?`}
         </AppText>
         <AppText variant="secondary">{warningText}</AppText>
       </View>

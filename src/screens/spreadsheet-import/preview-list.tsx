@@ -2,10 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { GroupedRow } from '@/components/grouped-row';
-import { Banner } from '@/components/ui/banner';
 import { Chip, ChipGroup } from '@/components/ui/chip';
-import { formatCount } from '@/domain/labels';
-import type { ImportPreview } from '@/domain/spreadsheet/preview-model';
 import { PREVIEW_FILTERS, type PreviewFilter } from '@/domain/spreadsheet/row-summary';
 
 import { PlacedRowItem } from './placed-row-item';
@@ -19,30 +16,6 @@ const FILTER_LABELS: Record<PreviewFilter, string> = {
   overwrites: 'Overwrites',
 };
 const FILTERS = Object.keys(FILTER_LABELS) as PreviewFilter[];
-
-/** Says what the import leaves out or replaces, since those rows may be far down the list. */
-function OutcomeBanner({ preview: { rows, totals } }: { preview: ImportPreview }): ReactElement {
-  if (rows.length === 0) {
-    const message = 'Every row is a total or is for another section.';
-    return (
-      <Banner tone="warning" icon="alert-circle" title="No rows to import" message={message} />
-    );
-  }
-  const excludedCount = rows.filter((row) => row.kind === 'unplaced' || !row.isIncluded).length;
-  const overwriteCount = rows.filter(PREVIEW_FILTERS.overwrites).length;
-  const problems = [
-    excludedCount > 0 && `${formatCount(excludedCount, 'row')} will be left out`,
-    overwriteCount > 0 && `${formatCount(overwriteCount, 'row')} will replace what you’ve recorded`,
-  ].flatMap((problem) => problem || []);
-
-  const [title, message] = problems;
-  if (title) return <Banner tone="warning" icon="alert-circle" title={title} message={message} />;
-  return totals.changedTicketCount === 0 ? (
-    <Banner tone="info" icon="checkmark-circle" title="Your season already matches these rows" />
-  ) : (
-    <Banner tone="success" icon="checkmark-circle" title="Every row has its game" />
-  );
-}
 
 interface PreviewListProps {
   editor: ImportEditor;
@@ -64,8 +37,7 @@ export function PreviewList({ editor, children }: PreviewListProps): ReactElemen
   const header = (
     <View className="gap-3 px-4 pb-2">
       {children}
-      <OutcomeBanner preview={preview} />
-      <ChipGroup>
+      <ChipGroup isScrollable>
         {filteredLists.map(({ filter, rows }) => (
           <Chip
             key={filter}

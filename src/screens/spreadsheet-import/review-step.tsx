@@ -15,6 +15,7 @@ import { ColumnList } from './column-list';
 import { ImportQuestions } from './import-questions';
 import { ImportSummary } from './import-summary';
 import { OtherLocations } from './other-locations';
+import { OutcomeBanner } from './outcome-banner';
 import { PreviewList } from './preview-list';
 import type { ImportSource } from './source-step';
 import { useImportPreview } from './use-import-preview';
@@ -53,7 +54,7 @@ export function ReviewStep({
 
   return (
     <ScreenContainer
-      header={<ScreenHeader title="Import a spreadsheet" onBack={goBack} />}
+      header={<ScreenHeader title="Review import" onBack={goBack} />}
       footer={
         tab === 'columns' ? (
           <Button
@@ -96,6 +97,7 @@ export function ReviewStep({
             editor={editor}
             onShowColumns={() => setTab('columns')}
           />
+          <OutcomeBanner preview={preview} />
           <ImportQuestions events={seasonData.events} editor={editor} />
           <OtherLocations editor={editor} />
         </PreviewList>

@@ -47,7 +47,7 @@ export function SourceStep({ pastedText, onChangeText, onRead }: SourceStepProps
 
   return (
     <ScreenContainer
-      header={<ScreenHeader title="Import a spreadsheet" />}
+      header={<ScreenHeader title="Import spreadsheet" />}
       footer={
         <>
           <Button
@@ -63,22 +63,23 @@ export function SourceStep({ pastedText, onChangeText, onRead }: SourceStepProps
       }
     >
       <ScreenScrollView>
-        {fileError && (
+        {fileError ? (
           <Banner
             tone="error"
             icon="alert-circle"
             title={`Can’t read ${fileError.fileName}`}
             message={fileError.message}
           />
+        ) : (
+          <ExampleTable />
         )}
-        <ExampleTable />
         <View className="gap-1.5 py-2">
           <AppText role="heading" variant="heading">
             Bring in your season so far
           </AppText>
           <AppText color="muted">
             Choose a CSV or TSV file with a row for each game or sale. Your own column names are
-            fine, and nothing changes until you’ve seen the preview.
+            fine, and you’ll see a preview first.
           </AppText>
         </View>
         <TextField
