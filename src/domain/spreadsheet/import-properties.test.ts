@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   applyPreview,
@@ -22,6 +22,12 @@ const PAST_EVENTS = [
   buildMatchup('2026-11-21T13:05', 'Rangers'),
   buildMatchup('2026-12-01T19:00', 'Lightning', { cancelled: true }),
   { startsAt: '2026-12-05T03:00:00Z', opponent: '=Alumni @ Parking Lot, "B"', manual: true },
+  {
+    startsAt: '2026-12-09T03:00:00Z',
+    opponent: 'TBD',
+    isHome: false,
+    purchaseType: 'notPurchased',
+  },
 ];
 
 const centsArbitrary = fc.oneof(fc.constant(0), fc.integer({ min: 0, max: MAX_AMOUNT_CENTS }));

@@ -1,12 +1,12 @@
 import { ALL_COLUMNS, COLUMN_LABELS } from '../inventory/columns';
 import type { Season } from '../models';
-import { readAmountCents } from '../tickets/draft-fields';
 import { isBlankCell, normalizeText, parseWholeNumber } from './cell-text';
 import { type CellKind, findHeaderRules, guessAmountBasis } from './header-rules';
 import type { ColumnMatch, ImportField } from './import-fields';
 import { parseDateCell } from './parse-date';
 import { normalizeLocationLabel } from './parse-seats';
 import type { Table } from './read-table';
+import { readAmountCents } from '../tickets/draft-fields';
 
 const SAMPLE_CELL_COUNT = 50;
 const NUMBER_PATTERN =

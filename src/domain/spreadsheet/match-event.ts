@@ -109,11 +109,11 @@ function findWarning(
   opponentText: string,
   opponentEvents: EventWithTickets[],
 ): string | undefined {
+  if (opponentText === event.opponent) return undefined;
   if (isBlankCell(opponentText)) {
     const isUnexpected = !event.isHome && event.purchaseType === 'notPurchased';
     return isUnexpected ? 'This is an away game outside your package.' : undefined;
   }
-  if (opponentText === event.opponent) return undefined;
   if (/\bparking\b/i.test(opponentText)) return `${quoteCell(opponentText)} looks like parking.`;
   return opponentEvents.includes(event)
     ? undefined

@@ -1,7 +1,7 @@
 import { findOpponentTeam } from '../labels';
 import type { SeasonData, Team } from '../models';
-import { findTeamByName, searchTeams } from '../schedule/team-search';
 import { normalizeText } from './cell-text';
+import { findTeamByName, searchTeams } from '../schedule/team-search';
 
 /** Nicknames and abbreviations that are not part of the name that they stand for. */
 const TEAM_ALIASES = new Map(

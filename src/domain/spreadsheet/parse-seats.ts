@@ -1,7 +1,7 @@
 import type { ParseResult } from '../parse-result';
-import { parseSeatList } from '../schedule/seat-list';
 import { normalizeText, parseWholeNumber } from './cell-text';
 import type { ImportField } from './import-fields';
+import { parseSeatList } from '../schedule/seat-list';
 
 /** The seats that a row asks for. Without either property, it covers every seat. */
 interface SeatRequest {

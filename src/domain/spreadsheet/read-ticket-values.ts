@@ -7,13 +7,13 @@ import { formatCount } from '../labels';
 import { MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 import type { EventRecord } from '../models';
 import type { ParseResult } from '../parse-result';
-import { NAMED_PLATFORMS } from '../tickets/platform-fees';
 import { normalizeText } from './cell-text';
 import type { ImportField } from './import-fields';
 import { type DateOrder, parseDateCell } from './parse-date';
 import { listSaleWarnings, readAmounts, type RowAmounts } from './read-amounts';
 import { listStatusWarnings, readStatedStatus, resolveStatus, type RowStatus } from './read-status';
 import { RowError, type RowReader } from './row-reader';
+import { NAMED_PLATFORMS } from '../tickets/platform-fees';
 
 /** Puts a sale date without a year between 11 months before its game and 1 month after. */
 const SALE_REFERENCE_MONTHS = 5;

@@ -70,9 +70,8 @@ export function ImportQuestions({ events, editor }: ImportQuestionsProps): React
   const { options, preview, updateOptions } = editor;
   const { columns } = options;
   const ambiguousColumn = columns.find(({ isAmbiguous }) => isAmbiguous);
-  const canCountPreseason =
-    columns.some(({ field }) => field === 'gameNumber') &&
-    events.some((event) => event.gameType === 'pre' && event.isHome);
+  const usesGameNumbers = columns.some(({ field }) => field === 'gameNumber');
+  const hasPreseason = events.some((event) => event.gameType === 'pre' && event.isHome);
 
   return (
     <>
@@ -98,7 +97,13 @@ export function ImportQuestions({ events, editor }: ImportQuestionsProps): React
           }
         />
       )}
-      {canCountPreseason && (
+      {usesGameNumbers && !hasPreseason && (
+        <AppText variant="secondary" color="muted">
+          Game 1 is the home opener. If your numbers count preseason games, add those in Season
+          Settings first.
+        </AppText>
+      )}
+      {usesGameNumbers && hasPreseason && (
         <RowGroup>
           <ToggleRow
             title="Count preseason games"
