@@ -4,7 +4,6 @@ import path from 'node:path';
 import type { League } from '@/domain/models';
 import Papa from 'papaparse';
 
-
 export interface CatalogTeam {
   /** League and source id, such as `MLB-10`. */
   id: string;
