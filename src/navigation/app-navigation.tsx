@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect, useMemo } from 'react';
 
@@ -8,13 +8,16 @@ import { clearOverlays } from '@/components/ui/overlay-store';
 import { useAppState } from '@/store/app-context';
 
 import { createLinkingOptions } from './linking';
+import { ReminderManager } from './reminder-manager';
 import { RootNavigator } from './root-navigator';
+import type { RootStackParamList } from './routes';
 import { useNavigationTheme } from './use-navigation-theme';
 
 /** Renders nothing, which keeps the splash screen up, until the stored session has been read. */
 export function AppNavigation(): ReactElement | null {
   const sessionStatus = useAppState((state) => state.sessionStatus);
   const isSignedIn = sessionStatus === 'signedIn';
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const theme = useNavigationTheme();
   const linking = useMemo(() => createLinkingOptions(isSignedIn), [isSignedIn]);
 
@@ -23,12 +26,18 @@ export function AppNavigation(): ReactElement | null {
 
   if (sessionStatus === 'loading') return null;
   return (
-    <NavigationContainer theme={theme} linking={linking} onReady={SplashScreen.hide}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      onReady={SplashScreen.hide}
+    >
       <OverlayHost>
         <SyncStatusFrame>
           <RootNavigator isSignedIn={isSignedIn} />
         </SyncStatusFrame>
       </OverlayHost>
+      <ReminderManager navigationRef={navigationRef} />
     </NavigationContainer>
   );
 }

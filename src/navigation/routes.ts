@@ -5,7 +5,7 @@ import type { SheetOptions } from '@/domain/inventory/sheet-model';
 
 export type TabParamList = {
   Seasons: undefined;
-  Analytics: { seasonId?: string } | undefined;
+  Analytics: undefined;
   Reminders: undefined;
   Account: undefined;
 };

@@ -5,10 +5,7 @@ import type { EventWithTickets, SeasonData } from '../models';
 export type ReminderKind = components['schemas']['ReminderKind'];
 
 /** A reminder in the form that the server stores. */
-export type StoredReminder = Pick<
-  components['schemas']['ScheduledReminder'],
-  'eventId' | 'ticketId' | 'kind' | 'fireAt'
->;
+export type StoredReminder = Required<components['schemas']['NewReminder']>;
 
 export interface Reminder {
   kind: ReminderKind;

@@ -5,12 +5,17 @@ import type { PushGateway, PushPermission } from './push-gateway';
 
 const CHANNEL_ID = 'reminders';
 
+/**
+ * On Android 13 and later, `status` is `denied` even before the first request, and `granted` stays
+ * true when the permission is held but the app's notifications are disabled.
+ */
 function toPushPermission({
+  status,
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 /** Android shows no permission prompt, and no notification, until a channel exists. */
