@@ -3,7 +3,8 @@ import type { PushGateway, PushPermission, PushReminder } from '@/lib/platform/p
 /** Records scheduled reminders in memory, and lets a test fire and tap them. */
 export class FakePushGateway implements PushGateway {
   readonly scheduledReminders = new Map<string, PushReminder>();
-  readonly deliveredReminders: PushReminder[] = [];
+  /** The event of the notification whose tap launched the app. */
+  launchEventId: string | null = null;
   private readonly tapListeners = new Set<(eventId: string) => void>();
 
   constructor(public permission: PushPermission = 'granted') {}
@@ -34,6 +35,8 @@ export class FakePushGateway implements PushGateway {
   }
 
   subscribeToTaps(listener: (eventId: string) => void): () => void {
+    if (this.launchEventId !== null) listener(this.launchEventId);
+    this.launchEventId = null;
     this.tapListeners.add(listener);
     return () => this.tapListeners.delete(listener);
   }
@@ -44,7 +47,6 @@ export class FakePushGateway implements PushGateway {
       ({ fireAt }) => fireAt <= now,
     );
     for (const reminder of dueReminders) this.scheduledReminders.delete(reminder.id);
-    this.deliveredReminders.push(...dueReminders);
     return dueReminders;
   }
 
