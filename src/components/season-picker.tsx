@@ -16,6 +16,8 @@ interface SeasonPickerProps {
   onChange: (seasonId: string) => void;
   /** Shows the team's short name, to share a row with another control. */
   isCompact?: boolean;
+  /** Shows that the screen covers every season, and marks none as selected. */
+  isAllSeasons?: boolean;
   className?: string;
 }
 
@@ -23,12 +25,14 @@ export function SeasonPicker({
   seasonData: { season, team },
   onChange,
   isCompact = false,
+  isAllSeasons = false,
   className,
 }: SeasonPickerProps): ReactElement {
   const seasons = useAppState((state) => state.data.seasons);
-  const title = isCompact
+  const seasonTitle = isCompact
     ? `${team.shortName} ${formatSeasonYear(season)}`
     : `${team.name} · ${formatSeasonYear(season)}`;
+  const title = isAllSeasons ? 'All seasons' : seasonTitle;
 
   const chooseSeason = async (): Promise<void> => {
     const choices = seasons.map((option) => ({
@@ -37,7 +41,11 @@ export function SeasonPicker({
       subtitle: `${formatSeasonYear(option.season)} · ${formatSeatLocation(option.season)}`,
       leading: <TeamLogo team={option.team} size={38} />,
     }));
-    const seasonId = await openChoiceSheet('Choose a season', choices, season.id);
+    const seasonId = await openChoiceSheet(
+      'Choose a season',
+      choices,
+      isAllSeasons ? null : season.id,
+    );
     if (seasonId !== undefined) onChange(seasonId);
   };
 
@@ -53,7 +61,11 @@ export function SeasonPicker({
         className,
       )}
     >
-      <TeamLogo team={team} size={isCompact ? 22 : 30} />
+      {isAllSeasons ? (
+        <Icon name="albums" color="muted" />
+      ) : (
+        <TeamLogo team={team} size={isCompact ? 22 : 30} />
+      )}
       <AppText
         variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
         numberOfLines={1}
