@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+
 import { createSampleSeasons } from '../../dev/sample-data/sample-seasons';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
@@ -24,6 +26,13 @@ test('Reminders before and after the permission is granted', async ({ account, o
   await page.getByRole('button', { name: 'Turn on reminders' }).click();
   await expect(page.getByRole('switch', { name: /^Push notifications/ })).toBeChecked();
   await captureScreen(page, 'reminders');
+});
+
+test('Reminders after some have fired', async ({ account, openApp }) => {
+  await createSampleSeasons(account.api);
+  const page = await openApp();
+  await page.clock.setSystemTime(addDays(new Date(), 10));
+  await page.goto('/reminders');
   await page.getByRole('heading', { name: 'Recent' }).evaluate((node) => node.scrollIntoView());
   await captureScreen(page, 'reminders-recent');
 });

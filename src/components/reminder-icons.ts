@@ -6,5 +6,5 @@ import type { Tone } from './ui/tones';
 export const REMINDER_ICONS: Record<ReminderKind, { icon: IconName; tone: Tone }> = {
   game: { icon: 'alarm', tone: 'primary' },
   unsold: { icon: 'pricetag', tone: 'warning' },
-  unpriced: { icon: 'cash', tone: 'info' },
+  unpriced: { icon: 'receipt', tone: 'info' },
 };

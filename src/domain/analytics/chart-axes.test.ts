@@ -36,9 +36,9 @@ describe('buildAmountAxis', () => {
 
 it.each([
   ['2027-01-17', '2027-01-18', ['Jan 17', 'Jan 18']],
-  ['2026-10-20', '2027-04-12', ['Nov', 'Jan', 'Mar']],
-  ['2026-03-20', '2027-09-30', ['Apr ’26', 'Sep ’26', 'Feb ’27', 'Jul ’27']],
-  ['2018-03-20', '2027-09-30', ['2019', '2022', '2025']],
+  ['2026-10-20', '2027-04-12', ['Nov', 'Dec', 'Jan', 'Feb', 'Mar', 'Apr']],
+  ['2026-03-20', '2027-09-30', ['Apr ’26', 'Oct ’26', 'Apr ’27']],
+  ['2018-03-20', '2027-09-30', ['2019', '2021', '2023', '2025', '2027']],
 ])('labels the dates from %s to %s as %j', (start, end, expected) => {
   const axis = buildDateAxis(Date.parse(`${start}T00:00`), Date.parse(`${end}T00:00`));
   expect(listLabels(axis)).toEqual(expected);

@@ -19,7 +19,8 @@ export interface Axis {
 }
 
 const MAX_AMOUNT_INTERVAL_COUNT = 4;
-const MAX_DATE_TICK_COUNT = 4;
+/** The characters of date labels, with one space each, that fit under a chart on a narrow phone. */
+const MAX_DATE_LABEL_LENGTH = 28;
 const MIN_STEP_CENTS = 100;
 const AMOUNT_UNITS = [
   { cents: 100_000_000, suffix: 'M' },
@@ -76,7 +77,8 @@ function listCalendarBoundaries(start: Date, end: Date): { dates: Date[]; patter
 export function buildDateAxis(startMs: number, endMs: number): Axis {
   const { dates, pattern } = listCalendarBoundaries(new Date(startMs), new Date(endMs));
   const visibleDates = dates.filter((date) => date.getTime() >= startMs);
-  const stride = Math.ceil(visibleDates.length / MAX_DATE_TICK_COUNT);
+  const maxTickCount = Math.floor(MAX_DATE_LABEL_LENGTH / (pattern.length + 1));
+  const stride = Math.ceil(visibleDates.length / maxTickCount);
   const ticks = visibleDates
     .filter((_, index) => index % stride === 0)
     .map((date) => ({ value: date.getTime(), label: format(date, pattern) }));

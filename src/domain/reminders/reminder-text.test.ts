@@ -17,7 +17,7 @@ it.each([
   [{ fireAt: '2027-01-20T19:30' }, 'Nuggets game'],
   [{ kind: 'unsold', ticketCount: 1 }, '1 ticket unsold vs Nuggets'],
   [{ kind: 'unsold', ticketCount: 0 }, 'Tickets unsold vs Nuggets'],
-  [{ kind: 'unpriced', ticketCount: 2 }, 'Add a face value vs Nuggets'],
+  [{ kind: 'unpriced', ticketCount: 2 }, 'No face value vs Nuggets'],
 ])('titles %j as "%s"', (overrides, expected) => {
   expect(formatReminderTitle(buildReminder(overrides), TEAMS_BY_ID)).toBe(expected);
 });

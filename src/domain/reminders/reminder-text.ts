@@ -31,7 +31,7 @@ export function formatReminderTitle(reminder: Reminder, teamsById: Record<string
     case 'unsold':
       return `${ticketCount > 0 ? formatCount(ticketCount, 'ticket') : 'Tickets'} unsold ${matchup}`;
     case 'unpriced':
-      return `Add a face value ${matchup}`;
+      return `No face value ${matchup}`;
   }
 }
 

@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 
 import { createExpoPushGateway } from './expo-push-gateway';
 
+// In Expo Go, which jest-expo claims to be, importing the library logs a warning.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   setNotificationHandler: jest.fn(),

@@ -78,6 +78,7 @@ export function AnalyticsContent({
       <View className="flex-row flex-wrap gap-2">
         <SeasonPicker
           isCompact
+          isAllSeasons={isAllTime}
           seasonData={seasonData}
           onChange={selectSeason}
           className="min-w-[176px] flex-1"

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { AnalyticsScreen } from './analytics-screen';
@@ -36,7 +36,7 @@ async function renderAnalytics(seasonData = celtics) {
 }
 
 function pressControl(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  return userEvent.press(screen.getByRole(role, { name }));
 }
 
 function fireGesture(testId, x) {

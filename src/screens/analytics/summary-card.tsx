@@ -25,7 +25,7 @@ export function SummaryCard({
   onNetCostChange,
 }: SummaryCardProps): ReactElement {
   const notes = [
-    totals.isEstimated && 'Profit is estimated: a sold ticket has no face value.',
+    totals.isEstimated && 'Profit is estimated (missing face values).',
     faceValueDifferenceCents !== 0 && formatFaceValueDifference(faceValueDifferenceCents),
   ].filter(Boolean);
 

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText, type TextVariant } from '@/components/ui/app-text';
 import type { TextColor } from '@/components/ui/tones';
 import type { Analytics } from '@/domain/analytics/build-analytics';
 import { formatCents, formatSignedCents } from '@/domain/money';
 
 /** The screen's gutters, the card's padding and the gaps between four columns. */
 const RESERVED_WIDTH = 86;
-const CHARACTER_WIDTHS = { label: 5.8, amount: 9.2 };
+const CHARACTER_WIDTHS = { caption: 5.8, bodyStrong: 9.2, secondaryStrong: 8 };
+const AMOUNT_VARIANTS = ['bodyStrong', 'secondaryStrong'] as const;
 
 interface TotalsCell {
   label: string;
@@ -34,16 +35,24 @@ function listCells(totals: Analytics['totals']): TotalsCell[] {
   return cells.map((cell) => ({ ...cell, amount: cell.amount.replace('.00', '') }));
 }
 
-function estimateCellWidth({ label, amount }: TotalsCell): number {
-  return Math.max(label.length * CHARACTER_WIDTHS.label, amount.length * CHARACTER_WIDTHS.amount);
+/** Returns the largest text variant in which the amounts fit one row of `availableWidth`. */
+function findRowVariant(
+  cells: readonly TotalsCell[],
+  availableWidth: number,
+): TextVariant | undefined {
+  return AMOUNT_VARIANTS.find((variant) => {
+    const cellWidths = cells.map(({ label, amount }) =>
+      Math.max(label.length * CHARACTER_WIDTHS.caption, amount.length * CHARACTER_WIDTHS[variant]),
+    );
+    return cellWidths.reduce((sum, cellWidth) => sum + cellWidth) <= availableWidth;
+  });
 }
 
 /** Sales − fees − cost of sold = profit on sold, in one row, or in two columns if that is too wide. */
 export function TotalsRow({ totals }: { totals: Analytics['totals'] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const cells = listCells(totals);
-  const rowWidth = cells.reduce((sum, cell) => sum + estimateCellWidth(cell), 0) * fontScale;
-  const fitsOneRow = rowWidth <= width - RESERVED_WIDTH;
+  const rowVariant = findRowVariant(cells, (width - RESERVED_WIDTH) / fontScale);
 
   return (
     <View className="flex-row flex-wrap justify-between gap-y-2">
@@ -53,12 +62,12 @@ export function TotalsRow({ totals }: { totals: Analytics['totals'] }): ReactEle
           accessible
           role="group"
           aria-label={`${label} ${amount}`}
-          className={fitsOneRow ? '' : 'min-w-[50%]'}
+          className={rowVariant ? '' : 'min-w-[50%]'}
         >
           <AppText variant="caption" color="muted">
             {label}
           </AppText>
-          <AppText variant="bodyStrong" color={color} isTabular>
+          <AppText variant={rowVariant ?? 'bodyStrong'} color={color} isTabular>
             {amount}
           </AppText>
         </View>

@@ -8,7 +8,6 @@ import { TextField } from '@/components/ui/text-field';
 import { parseReminderHours } from '@/domain/reminders/reminder-hours';
 
 const PRESETS = [
-  { hours: 1, label: '1 hour' },
   { hours: 3, label: '3 hours' },
   { hours: 24, label: '1 day' },
   { hours: 48, label: '2 days' },

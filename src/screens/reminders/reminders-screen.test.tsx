@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { RemindersScreen } from './reminders-screen';
 import { buildSeasonData } from '../../../test/fixtures';
@@ -17,7 +17,7 @@ async function renderReminders({ permission = 'granted', events = [buildEventAft
 }
 
 function pressControl(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  return userEvent.press(screen.getByRole(role, { name }));
 }
 
 async function submitHours(text) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Path, Rect } from 'react-native-svg';
+import { Line, Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -26,7 +26,8 @@ import { ChartSurface } from './chart-surface';
 import { ProfitReadout } from './profit-readout';
 
 const CHART_HEIGHT = 156;
-const HIGHLIGHT_PADDING = 3;
+/** Keeps the cursor visible below a bar that fills the plot. */
+const CURSOR_OVERHANG = 6;
 
 interface ProfitLayout {
   plot: Plot;
@@ -34,7 +35,6 @@ interface ProfitLayout {
   dateLabels: { x: number; label: string }[];
   /** The x coordinate of the center of each bar. */
   xCoordinates: number[];
-  barWidth: number;
   /** One path for all bars of a color, because an element for each is slow with ten seasons. */
   gainPath: string;
   lossPath: string;
@@ -68,7 +68,6 @@ function layOutChart(soldEvents: readonly EventAmounts[], width: number): Profit
     amountAxis,
     dateLabels: outerBars.map(({ x, startMs }) => ({ x, label: formatDate(new Date(startMs)) })),
     xCoordinates: bars.map(({ x }) => x),
-    barWidth,
     gainPath: buildPath(false),
     lossPath: buildPath(true),
   };
@@ -82,8 +81,9 @@ export function ProfitChart({ soldEvents }: { soldEvents: readonly EventAmounts[
   const [requestedIndex, setRequestedIndex] = useState(Infinity);
   const layout = useMemo(() => layOutChart(soldEvents, width), [soldEvents, width]);
   const summary = useMemo(() => summarizeProfitChart(soldEvents), [soldEvents]);
-  const { plot, amountAxis, dateLabels, xCoordinates, barWidth, gainPath, lossPath } = layout;
+  const { plot, amountAxis, dateLabels, xCoordinates, gainPath, lossPath } = layout;
   const selectedIndex = Math.min(requestedIndex, soldEvents.length - 1);
+  const cursorX = xCoordinates[selectedIndex];
 
   function openEvent(index: number): void {
     setRequestedIndex(index);
@@ -113,14 +113,12 @@ export function ProfitChart({ soldEvents }: { soldEvents: readonly EventAmounts[
         >
           <ChartGrid plot={plot} amountAxis={amountAxis} dateLabels={dateLabels} />
           {soldEvents.length > 1 && (
-            <Rect
-              x={(xCoordinates[selectedIndex] ?? 0) - barWidth / 2 - HIGHLIGHT_PADDING}
-              y={plot.top - HIGHLIGHT_PADDING}
-              width={barWidth + 2 * HIGHLIGHT_PADDING}
-              height={plot.bottom - plot.top + 2 * HIGHLIGHT_PADDING}
-              rx={4}
-              fill={colors.primary}
-              fillOpacity={0.12}
+            <Line
+              x1={cursorX}
+              x2={cursorX}
+              y1={plot.top}
+              y2={plot.bottom + CURSOR_OVERHANG}
+              stroke={colors.muted}
             />
           )}
           <Path d={gainPath} fill={colors.success} />
