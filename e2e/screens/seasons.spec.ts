@@ -59,7 +59,10 @@ test('Seasons and Season Home in mid-season', async ({ account, openApp }) => {
   await clickButton(page, 'More');
   await captureScreen(page, 'season-home-menu');
   await clickButton(page, 'Select');
-  await page.getByRole('checkbox', { name: /, Home/ }).nth(3).click();
+  await page
+    .getByRole('checkbox', { name: /, Home/ })
+    .nth(3)
+    .click();
   await captureScreen(page, 'season-home-selection');
   await clickButton(page, 'Close');
 

@@ -8,16 +8,23 @@ interface DateBlockProps {
   date: Date;
   /** Shows the month instead of the weekday, in a list that has no month headings. */
   showsMonth?: boolean;
+  isMuted?: boolean;
 }
 
 /** The day of the month under its weekday, at the start of a row. */
-export function DateBlock({ date, showsMonth = false }: DateBlockProps): ReactElement {
+export function DateBlock({
+  date,
+  showsMonth = false,
+  isMuted = false,
+}: DateBlockProps): ReactElement {
   return (
     <View className="min-w-9 items-center">
-      <AppText variant="overline" color="muted">
+      <AppText variant={isMuted ? 'caption' : 'overline'} color="muted">
         {format(date, showsMonth ? 'MMM' : 'EEE')}
       </AppText>
-      <AppText variant="figureSmall">{date.getDate()}</AppText>
+      <AppText variant={isMuted ? 'label' : 'figureSmall'} color={isMuted ? 'muted' : 'foreground'}>
+        {date.getDate()}
+      </AppText>
     </View>
   );
 }

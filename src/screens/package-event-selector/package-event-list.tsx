@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/screen-container';
+import { AppText } from '@/components/ui/app-text';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { EventWithTickets } from '@/domain/models';
@@ -57,6 +58,9 @@ export function PackageEventList({ events, editor }: PackageEventListProps): Rea
             onChange={setScope}
           />
           <ChipGroup isScrollable>
+            <AppText variant="secondaryStrong" color="muted" className="self-center pr-0.5">
+              Select
+            </AppText>
             {SELECTION_PRESETS.map((preset) => (
               <Chip
                 key={preset.label}

@@ -50,7 +50,7 @@ export const PackageEventRow = memo(function PackageEventRow({
           label={[eventLabel, details, getDisruptionLabel(event)].filter(Boolean).join(', ')}
           aria-checked={isInPackage}
           onPress={() => onEdit(event, { isInPackage: !isInPackage })}
-          className="min-h-[66px] flex-1 flex-row items-center gap-2 px-2.5 py-2"
+          className="min-h-[66px] flex-1 flex-row items-center gap-1.5 py-2 pl-2.5 pr-1"
         >
           <SelectionMark isSelected={isInPackage} />
           <DateBlock date={start} />

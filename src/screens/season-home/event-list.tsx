@@ -16,7 +16,7 @@ import type { EventSelection } from './use-event-selection';
 /** The scroll offset at which the summary card's headline figure leaves the screen. */
 const COLLAPSE_OFFSET = 130;
 /** Fills the first screen; the section header counts as one item. */
-const INITIAL_ITEM_COUNT = 8;
+const INITIAL_ITEM_COUNT = 10;
 /** In screen heights. The default of 21 would mount a whole baseball season. */
 const RENDER_WINDOW_SIZE = 5;
 

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -29,65 +28,51 @@ import { MutedTicketChips, TicketChips } from './ticket-chips';
 /** Widths are the window's width divided by the font scale. */
 const MIN_WIDTH_FOR_LOGO = 360;
 const MIN_WIDTH_FOR_INLINE_CHIPS = 300;
-const MAX_INLINE_CHIP_COUNT = 2;
+const MAX_STACKED_CHIP_COUNT = 2;
 
 interface EventContentProps {
   event: EventWithTickets;
   opponentTeam: Team | undefined;
-  hasInlineChips: boolean;
 }
 
 function PurchasedEventContent({
   event,
   opponentTeam,
-  hasInlineChips,
   showsLogo,
 }: EventContentProps & { showsLogo: boolean }): ReactElement {
   return (
     <>
       <DateBlock date={getEventStart(event)} />
-      <View className="flex-1 gap-2">
-        <View className="flex-row items-center gap-2.5">
-          {showsLogo && <TeamLogo team={opponentTeam} fallbackName={event.opponent} size={34} />}
-          <View className="flex-1">
-            <AppText
-              variant="bodyStrong"
-              numberOfLines={2}
-              className={event.cancelled ? 'line-through' : 'no-underline'}
-            >
-              {formatMatchup(event, opponentTeam)}
-            </AppText>
-            <AppText variant="secondary" color="muted">
-              {formatEventDetails(event)}
-            </AppText>
-            <DisruptionLabel event={event} />
-          </View>
-          {hasInlineChips && <TicketChips tickets={event.tickets} isStacked />}
-        </View>
-        {!hasInlineChips && <TicketChips tickets={event.tickets} />}
+      {showsLogo && <TeamLogo team={opponentTeam} fallbackName={event.opponent} size={34} />}
+      <View className="flex-1">
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={2}
+          className={event.cancelled ? 'line-through' : 'no-underline'}
+        >
+          {formatMatchup(event, opponentTeam)}
+        </AppText>
+        <AppText variant="secondary" color="muted">
+          {formatEventDetails(event)}
+        </AppText>
+        <DisruptionLabel event={event} />
       </View>
     </>
   );
 }
 
-function NotPurchasedEventContent({
-  event,
-  opponentTeam,
-  hasInlineChips,
-}: EventContentProps): ReactElement {
+function NotPurchasedEventContent({ event, opponentTeam }: EventContentProps): ReactElement {
   return (
     <>
-      <AppText variant="caption" color="muted" className="min-w-11">
-        {format(getEventStart(event), 'EEE d')}
-      </AppText>
-      <View className={mergeClassNames('flex-1 gap-1', hasInlineChips && 'flex-row items-center')}>
-        <View className="shrink grow">
-          <AppText variant="caption" color="muted">
-            {`${formatMatchup(event, opponentTeam)} · ${formatHomeAway(event)}, not in package`}
-          </AppText>
-          <DisruptionLabel event={event} />
-        </View>
-        <MutedTicketChips tickets={event.tickets} />
+      <DateBlock date={getEventStart(event)} isMuted />
+      <View className="flex-1">
+        <AppText variant="label" color="muted">
+          {formatMatchup(event, opponentTeam)}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {`${formatHomeAway(event)}, not in package`}
+        </AppText>
+        <DisruptionLabel event={event} />
       </View>
     </>
   );
@@ -124,10 +109,19 @@ export const EventRow = memo(function EventRow({
   const { width, fontScale } = useWindowDimensions();
   const isSelectable = isSelected !== undefined;
   const isPurchased = isEventPurchased(event);
+  const isWide = width / fontScale >= MIN_WIDTH_FOR_LOGO;
   const hasInlineChips =
-    event.tickets.length <= MAX_INLINE_CHIP_COUNT &&
+    (!isPurchased || event.tickets.length <= MAX_STACKED_CHIP_COUNT) &&
     width / fontScale >= MIN_WIDTH_FOR_INLINE_CHIPS;
-  const contentProps = { event, opponentTeam, hasInlineChips };
+  const chips = isPurchased ? (
+    <TicketChips
+      tickets={event.tickets}
+      isStacked={hasInlineChips}
+      showsPrices={isWide || !isSelectable}
+    />
+  ) : (
+    <MutedTicketChips tickets={event.tickets} />
+  );
 
   return (
     <MonthListRow {...item}>
@@ -138,20 +132,25 @@ export const EventRow = memo(function EventRow({
         onPress={() => onPress(event.id)}
         onLongPress={() => onLongPress(event.id)}
         className={mergeClassNames(
-          'flex-row items-center gap-2.5 px-3',
-          isPurchased ? 'min-h-[68px] py-2.5' : 'min-h-11 py-1.5',
+          'justify-center px-3',
+          isPurchased ? 'min-h-[68px] gap-2 py-2.5' : 'min-h-11 gap-1 py-1.5',
           isSelected ? 'bg-background' : 'bg-surface',
         )}
       >
-        {isSelectable && <SelectionMark isSelected={isSelected} />}
-        {isPurchased ? (
-          <PurchasedEventContent
-            {...contentProps}
-            showsLogo={!isSelectable && width / fontScale >= MIN_WIDTH_FOR_LOGO}
-          />
-        ) : (
-          <NotPurchasedEventContent {...contentProps} />
-        )}
+        <View className="flex-row items-center gap-2.5">
+          {isSelectable && <SelectionMark isSelected={isSelected} />}
+          {isPurchased ? (
+            <PurchasedEventContent
+              event={event}
+              opponentTeam={opponentTeam}
+              showsLogo={isWide && !isSelectable}
+            />
+          ) : (
+            <NotPurchasedEventContent event={event} opponentTeam={opponentTeam} />
+          )}
+          {hasInlineChips && chips}
+        </View>
+        {!hasInlineChips && chips}
       </Touchable>
     </MonthListRow>
   );

@@ -14,6 +14,7 @@ interface SeasonHomeHeaderProps {
   seasonData: SeasonData;
   /** While the summary card is scrolled away, the header shows its team and cost. */
   isSummaryCollapsed: boolean;
+  isRefreshing: boolean;
   onSelect: () => void;
   onRefresh: () => void;
 }
@@ -21,6 +22,7 @@ interface SeasonHomeHeaderProps {
 export function SeasonHomeHeader({
   seasonData,
   isSummaryCollapsed,
+  isRefreshing,
   onSelect,
   onRefresh,
 }: SeasonHomeHeaderProps): ReactElement {
@@ -29,6 +31,7 @@ export function SeasonHomeHeader({
   const params = { seasonId: season.id };
   const { cents, isAhead } = getDisplayedCost(getSeasonTotals(seasonData), season.netCostOn);
   const costText = `${formatCents(cents)}${isAhead ? ' ahead' : ''}`;
+  const collapsedSubtitle = isSummaryCollapsed ? costText : undefined;
 
   const selectItem: MenuItem = { title: 'Select', icon: 'checkmark-circle', onPress: onSelect };
   const menuItems: MenuItem[] = [
@@ -45,7 +48,7 @@ export function SeasonHomeHeader({
   return (
     <ScreenHeader
       title={isSummaryCollapsed ? team.shortName : undefined}
-      subtitle={isSummaryCollapsed ? costText : undefined}
+      subtitle={isRefreshing ? 'Refreshing…' : collapsedSubtitle}
       actions={
         <>
           <IconButton

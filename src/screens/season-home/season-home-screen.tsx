@@ -29,6 +29,7 @@ function SeasonHome({ seasonData }: { seasonData: SeasonData }): ReactElement {
           <SeasonHomeHeader
             seasonData={seasonData}
             isSummaryCollapsed={isSummaryCollapsed}
+            isRefreshing={scheduleRefresh.isRefreshing}
             onSelect={selection.start}
             onRefresh={scheduleRefresh.refreshSchedule}
           />

@@ -8,6 +8,7 @@ import { showToast } from '@/components/ui/overlay-store';
 import { formatCount } from '@/domain/labels';
 import type { EventWithTickets } from '@/domain/models';
 import { buildPayoutChanges, isPayoutPending } from '@/domain/seasons/pending-actions';
+import { isEventPurchased } from '@/domain/ticket-costs';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 
 import type { EventSelection } from './use-event-selection';
@@ -19,8 +20,10 @@ interface SelectionHeaderProps {
 
 export function SelectionHeader({ selection, visibleEvents }: SelectionHeaderProps): ReactElement {
   const { selectedEvents, isSelected, selectEvents, stop } = selection;
+  // Listing an event that was not purchased would turn it into a separate purchase.
+  const purchasedEvents = visibleEvents.filter(isEventPurchased);
   const areAllSelected =
-    selectedEvents.length > 0 && visibleEvents.every(({ id }) => isSelected(id));
+    selectedEvents.length > 0 && purchasedEvents.every(({ id }) => isSelected(id));
   return (
     <ScreenHeader
       title={selectedEvents.length === 0 ? 'Select games' : `${selectedEvents.length} selected`}
@@ -32,7 +35,9 @@ export function SelectionHeader({ selection, visibleEvents }: SelectionHeaderPro
           accessibilityLabel={areAllSelected ? 'Select none' : 'Select all'}
           variant="link"
           className="min-w-11"
-          onPress={() => selectEvents(areAllSelected ? [] : [...selectedEvents, ...visibleEvents])}
+          onPress={() =>
+            selectEvents(areAllSelected ? [] : [...selectedEvents, ...purchasedEvents])
+          }
         />
       }
     />

@@ -23,14 +23,9 @@ const STATUS_ICONS: Record<DisplayStatus, IconName> = {
   attended: 'checkmark',
 };
 
-function TicketPill({ ticket }: { ticket: Ticket }): ReactElement {
+function formatTicketPrice(ticket: Ticket): string | undefined {
   const priceCents = ticket.soldPriceCents ?? ticket.listPriceCents;
-  return (
-    <StatusPill
-      status={getDisplayStatus(ticket)}
-      detail={priceCents === null ? undefined : formatCompactCents(priceCents)}
-    />
-  );
+  return priceCents === null ? undefined : formatCompactCents(priceCents);
 }
 
 function TicketIcon({ ticket }: { ticket: Ticket }): ReactElement {
@@ -45,17 +40,26 @@ function TicketIcon({ ticket }: { ticket: Ticket }): ReactElement {
 
 interface TicketChipsProps {
   tickets: readonly Ticket[];
-  /** Lays the chips out in a right-aligned column instead of wrapping rows. */
-  isStacked?: boolean;
+  /** Lays the chips out in a right-aligned column instead of rows that fill the width. */
+  isStacked: boolean;
+  showsPrices: boolean;
 }
 
-export function TicketChips({ tickets, isStacked = false }: TicketChipsProps): ReactElement {
-  const TicketChip = tickets.length > MAX_PILL_COUNT ? TicketIcon : TicketPill;
+export function TicketChips({ tickets, isStacked, showsPrices }: TicketChipsProps): ReactElement {
   return (
     <View className={isStacked ? 'items-end gap-1' : 'flex-row flex-wrap gap-1'}>
-      {tickets.map((ticket) => (
-        <TicketChip key={ticket.id} ticket={ticket} />
-      ))}
+      {tickets.map((ticket) =>
+        tickets.length > MAX_PILL_COUNT ? (
+          <TicketIcon key={ticket.id} ticket={ticket} />
+        ) : (
+          <StatusPill
+            key={ticket.id}
+            status={getDisplayStatus(ticket)}
+            detail={showsPrices ? formatTicketPrice(ticket) : undefined}
+            className={isStacked ? undefined : 'grow items-center px-0.5'}
+          />
+        ),
+      )}
     </View>
   );
 }
@@ -63,7 +67,7 @@ export function TicketChips({ tickets, isStacked = false }: TicketChipsProps): R
 /** The chips of an event that was not purchased, whose tickets are all held. */
 export function MutedTicketChips({ tickets }: { tickets: readonly Ticket[] }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-1">
+    <View className="max-w-[90px] flex-row flex-wrap gap-1">
       {tickets.map(({ id }) =>
         tickets.length > MAX_PILL_COUNT ? (
           <View key={id} className="size-2 rounded-full border border-muted/40" />
