@@ -4,7 +4,6 @@ import { AccountScreen } from './account-screen';
 import { buildProfile, buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
 
-
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
   await act(async () => void fireEvent.press(button));
