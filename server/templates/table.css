@@ -128,6 +128,16 @@ td.note {
   color: var(--statusAttended);
 }
 
+.scroll-hint {
+  margin: 12px 0 -4px;
+}
+
+@media print, (min-width: 480px) {
+  .scroll-hint {
+    display: none;
+  }
+}
+
 @media screen and (min-width: 860px) {
   body {
     max-width: 1560px;

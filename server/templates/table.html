@@ -6,6 +6,7 @@
   {% endif %}{% endfor %}
 </dl>
 {% endif %}
+{% if detail_columns.len() > 2 %}<p class="footnote scroll-hint">Scroll the table sideways for more columns.</p>{% endif %}
 <div class="scroller" role="region" aria-label="Tickets" tabindex="0">
   <table>
     <thead>

@@ -14,21 +14,23 @@ it('merges the seats that have the same list price', () => {
   });
 
   expect(entries).toMatchObject([
-    { details: '7:30 PM · Seats 7–8', price: '$130', isPricePerSeat: true },
-    { details: '7:30 PM · Seat 9', price: 'Ask', isPricePerSeat: false },
+    { eventDetails: ['7:30 PM'], tickets: 'Seats 7–8', price: '$130', isPricePerSeat: true },
+    { eventDetails: ['7:30 PM'], tickets: 'Seat 9', price: 'Ask', isPricePerSeat: false },
   ]);
 });
 
 it('merges seats whose different list prices are hidden', () => {
   const entries = listEntries(PRESETS.availableWithoutPrice, { tickets: [listedTicket, {}] });
 
-  expect(entries).toMatchObject([{ details: '7:30 PM · Seats 7–8', price: null }]);
+  expect(entries).toMatchObject([{ eventDetails: ['7:30 PM'], tickets: 'Seats 7–8', price: null }]);
 });
 
 it('discloses neither the site, the time nor the seats when they are hidden', () => {
   const entries = listEntries({ columns: ['date', 'opponent'] }, { isHome: false, timeTbd: true });
 
-  expect(entries).toMatchObject([{ matchup: 'Denver Nuggets', details: '2 tickets' }]);
+  expect(entries).toMatchObject([
+    { matchup: 'Denver Nuggets', eventDetails: [], tickets: '2 tickets' },
+  ]);
 });
 
 it('groups games by local month', () => {

@@ -8,7 +8,10 @@ import type { InventorySheet, SheetColumn, SheetEvent, SheetValue } from './shee
 export interface ListingEntry {
   event: SheetEvent;
   matchup: string;
-  details: string;
+  /** The visible time and site, if any. */
+  eventDetails: string[];
+  /** `Seats 7–8`, or `2 tickets` when the seat column is hidden. */
+  tickets: string;
   /** Null when the list price is hidden. */
   price: string | null;
   isPricePerSeat: boolean;
@@ -34,17 +37,18 @@ function getValue(
   return row?.[columns.indexOf(column)];
 }
 
-function formatDetails(sheet: InventorySheet, rows: SheetValue[][]): string {
-  const time = getValue(sheet, rows[0], 'time');
+function listEventDetails(sheet: InventorySheet, row: SheetValue[] | undefined): string[] {
+  const time = getValue(sheet, row, 'time');
   return [
     time === 'TBD' ? 'Time TBD' : time,
-    getValue(sheet, rows[0], 'homeAway') === 'Neutral' && 'Neutral site',
-    sheet.columns.includes('seat')
-      ? formatSeats(rows.map((row) => String(getValue(sheet, row, 'seat'))))
-      : formatCount(rows.length, 'ticket'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    getValue(sheet, row, 'homeAway') === 'Neutral' && 'Neutral site',
+  ].filter((detail) => typeof detail === 'string');
+}
+
+function formatTickets(sheet: InventorySheet, rows: SheetValue[][]): string {
+  return sheet.columns.includes('seat')
+    ? formatSeats(rows.map((row) => String(getValue(sheet, row, 'seat'))))
+    : formatCount(rows.length, 'ticket');
 }
 
 function formatPrice(sheet: InventorySheet, listPrice: SheetValue | undefined): string | null {
@@ -60,7 +64,8 @@ function buildEntry(sheet: InventorySheet, event: SheetEvent, rows: SheetValue[]
   return {
     event,
     matchup: (homeAway === undefined ? '' : preposition) + getShortOpponent(event),
-    details: formatDetails(sheet, rows),
+    eventDetails: listEventDetails(sheet, rows[0]),
+    tickets: formatTickets(sheet, rows),
     price: formatPrice(sheet, listPrice),
     isPricePerSeat: typeof listPrice === 'number' && rows.length > 1,
   };

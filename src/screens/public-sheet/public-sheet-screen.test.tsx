@@ -27,7 +27,7 @@ it('lists a buyer’s sheet by game, with the message as typed', async () => {
 
   expect(await screen.findByText('<b>Text me</b>')).toBeOnTheScreen();
   expect(
-    screen.getByLabelText('Mon, Jan 18, vs Denver Nuggets, 7:30 PM · Seats 7–8, Ask'),
+    screen.getByLabelText('Mon, Jan 18, vs Denver Nuggets, 7:30 PM, Seats 7–8, Ask'),
   ).toBeOnTheScreen();
 });
 

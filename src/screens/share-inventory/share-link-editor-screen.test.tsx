@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ShareLinkEditorScreen } from './share-link-editor-screen';
 import { buildSeasonData, buildShareLink } from '../../../test/fixtures';
@@ -22,9 +22,9 @@ it('saves the edited message and columns', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Message'), 'Call me');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Seat' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
 
-  await screen.findByText('Link updated. Its address is the same.');
+  expect(await screen.findByText('Link updated. Its address is the same.')).toBeOnTheScreen();
   expect(handleRequest).toHaveBeenCalledWith(
     expect.objectContaining({
       body: expect.objectContaining({ publicMessage: 'Call me', columns: ['date', 'opponent'] }),
