@@ -29,7 +29,12 @@ export function NetCostSummary({ totals, isOn, onChange }: NetCostSummaryProps):
         <AppText variant="overline" color="muted">
           {isOn ? 'Net season cost' : 'Package cost'}
         </AppText>
-        <AppText variant="figure" color={isAhead ? 'success' : 'foreground'}>
+        <AppText
+          variant="figure"
+          color={isAhead ? 'success' : 'foreground'}
+          numberOfLines={isAhead ? 2 : 1}
+          adjustsFontSizeToFit
+        >
           {formatCents(cents)}
           {isAhead && (
             <AppText variant="figureSmall" color="success" className="leading-[36px]">

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DateBlock } from '@/components/date-block';
 import { DisruptionLabel } from '@/components/disruption-label';
@@ -23,6 +23,9 @@ import {
 } from '@/domain/seasons/package-draft';
 import { useAppState } from '@/store/app-context';
 
+/** Above this font scale, the face value field moves below the event's text. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 interface PackageEventRowProps extends MonthListItem {
   eventDraft: EventDraft | undefined;
   onEdit: (event: EventWithTickets, edit: EventDraft) => void;
@@ -35,6 +38,7 @@ export const PackageEventRow = memo(function PackageEventRow({
 }: PackageEventRowProps): ReactElement {
   const { event } = item;
   const opponentTeam = useAppState((state) => findOpponentTeam(event, state.data.teamsById));
+  const isFieldInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   const start = getEventStart(event);
   const matchup = formatMatchup(event, opponentTeam);
   const details = getPurchaseNote(event, eventDraft) ?? formatEventDetails(event);
@@ -44,13 +48,13 @@ export const PackageEventRow = memo(function PackageEventRow({
 
   return (
     <MonthListRow {...item}>
-      <View className="flex-row items-center pr-2.5">
+      <View className={isFieldInline ? 'flex-row items-center pr-2.5' : undefined}>
         <Touchable
           role="checkbox"
           label={[eventLabel, details, getDisruptionLabel(event)].filter(Boolean).join(', ')}
           aria-checked={isInPackage}
           onPress={() => onEdit(event, { isInPackage: !isInPackage })}
-          className="min-h-[66px] flex-1 flex-row items-center gap-1.5 py-2 pl-2.5 pr-1"
+          className="min-h-[66px] shrink grow flex-row items-center gap-1.5 py-2 pl-2.5 pr-1"
         >
           <SelectionMark isSelected={isInPackage} />
           <DateBlock date={start} />
@@ -72,7 +76,7 @@ export const PackageEventRow = memo(function PackageEventRow({
             selectTextOnFocus
             value={getFaceValueText(event, eventDraft)}
             onChangeText={(faceValueText) => onEdit(event, { faceValueText })}
-            className="w-[31%]"
+            className={isFieldInline ? 'w-[31%]' : 'px-2.5 pb-2.5'}
           />
         )}
       </View>
