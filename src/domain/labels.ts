@@ -1,4 +1,4 @@
-import type { EventRecord, League, Season, Team } from './models';
+import type { EventRecord, GameType, League, Season, Team } from './models';
 import type { DisplayStatus } from './ticket-status';
 
 const TWO_YEAR_LEAGUES: readonly League[] = ['NBA', 'NHL', 'NCAAB'];
@@ -11,6 +11,13 @@ export const STATUS_LABELS: Record<DisplayStatus, string> = {
   unused: 'Unused',
   attendancePlanned: 'Going',
   attended: 'Attended',
+};
+
+/** A regular-season event needs no label. */
+export const GAME_TYPE_LABELS: Record<GameType, string | null> = {
+  regular: null,
+  pre: 'Preseason',
+  post: 'Postseason',
 };
 
 /** Formats as `1 game` or `1,200 games`. */

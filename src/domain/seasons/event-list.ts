@@ -2,8 +2,8 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 
 import { formatEventTime } from '../date-format';
 import { getEventStart, isEventUpcoming } from '../event-time';
-import { formatHomeAway } from '../labels';
-import type { EventRecord, EventWithTickets, GameType, Ticket } from '../models';
+import { formatHomeAway, GAME_TYPE_LABELS } from '../labels';
+import type { EventRecord, EventWithTickets, Ticket } from '../models';
 import { isEventPurchased } from '../ticket-costs';
 import { isTicketUnsold } from '../ticket-status';
 
@@ -16,12 +16,6 @@ export interface MonthListItem {
   isFirstOfMonth: boolean;
   isLastOfMonth: boolean;
 }
-
-const GAME_TYPE_LABELS: Record<GameType, string | null> = {
-  regular: null,
-  pre: 'Preseason',
-  post: 'Postseason',
-};
 
 const STATUS_PREDICATES: Record<
   StatusFilter,

@@ -6,16 +6,10 @@ import { TeamLogo } from '@/components/team-logo';
 import { TicketCard, TicketCardField, TicketCardPerforation } from '@/components/ticket-card';
 import { AppText } from '@/components/ui/app-text';
 import { formatEventDateTime } from '@/domain/date-format';
-import { findOpponentTeam, formatHomeAway } from '@/domain/labels';
-import type { EventWithTickets, GameType, SeasonData } from '@/domain/models';
+import { findOpponentTeam, formatHomeAway, GAME_TYPE_LABELS } from '@/domain/labels';
+import type { EventWithTickets, SeasonData } from '@/domain/models';
 import { formatPurchase } from '@/domain/tickets/ticket-summary';
 import { useAppState } from '@/store/app-context';
-
-const GAME_TYPE_LABELS: Record<GameType, string | null> = {
-  regular: null,
-  pre: 'Preseason',
-  post: 'Postseason',
-};
 
 interface EventCardProps {
   seasonData: SeasonData;
