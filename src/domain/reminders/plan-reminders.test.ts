@@ -125,3 +125,8 @@ it('plans for an event that was not purchased once a ticket is Going', () => {
   const event = { purchaseType: 'notPurchased', tickets: [{ isAttendancePlanned: true }] };
   expect(listKinds(planEvent(event))).toEqual(['game']);
 });
+
+it('reuses the reminders of a season that did not change', () => {
+  const data = { profile: buildProfile(), seasons: [buildSeasonData()], teamsById: {}, links: [] };
+  expect(planReminders({ ...data })[0]).toBe(planReminders(data)[0]);
+});

@@ -80,6 +80,13 @@ export function planEventReminders(
     .sort(compareFireTimes);
 }
 
+/** Memoized on both levels, so that an edit plans only its own season again. */
+const getSeasonPlanner = memoizeByReference((settings: ReminderSettings) =>
+  memoizeByReference((seasonData: SeasonData) =>
+    seasonData.events.flatMap((event) => planEventReminders(event, seasonData, settings)),
+  ),
+);
+
 /** Equal for the events of different seasons that are the same real game. */
 function getGameIdentity({ event, seasonData: { season }, fireAtMs }: Reminder): string {
   return event.sourceGameId === null
@@ -101,8 +108,6 @@ function removeDuplicateGameReminders(reminders: Reminder[]): Reminder[] {
 /** Returns every reminder of the account, past ones included, in firing order. */
 export const planReminders = memoizeByReference(({ profile, seasons }: AccountData): Reminder[] => {
   if (profile === null) return [];
-  const reminders = seasons.flatMap((seasonData) =>
-    seasonData.events.flatMap((event) => planEventReminders(event, seasonData, profile)),
-  );
+  const reminders = seasons.flatMap(getSeasonPlanner(profile));
   return removeDuplicateGameReminders(reminders).sort(compareFireTimes);
 });
