@@ -7,7 +7,7 @@ import { format } from 'date-fns/format';
 
 import { formatCompactCents } from '../money';
 
-export interface AxisTick {
+interface AxisTick {
   value: number;
   label: string;
 }

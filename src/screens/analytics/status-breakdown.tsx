@@ -8,6 +8,8 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { formatCount, STATUS_LABELS } from '@/domain/labels';
 import type { DisplayStatus } from '@/domain/ticket-status';
 
+import { CardTitle } from './card-title';
+
 const STATUS_ORDER: readonly DisplayStatus[] = [
   'sold',
   'listed',
@@ -29,14 +31,7 @@ export function StatusBreakdown({
 
   return (
     <Card className="gap-2.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText role="heading" variant="subheading">
-          Tickets by status
-        </AppText>
-        <AppText variant="secondary" color="muted">
-          {formatCount(ticketCount, 'ticket')}
-        </AppText>
-      </View>
+      <CardTitle title="Tickets by status" detail={formatCount(ticketCount, 'ticket')} />
       {statuses.map((status) => (
         <View
           key={status}

@@ -1,6 +1,6 @@
 import { createSerialExecutor } from '@/lib/sync/serial-executor';
 
-export interface DebouncedTask {
+interface DebouncedTask {
   /** Runs the task after the delay. Calls made in the meantime share that run. */
   runSoon(): void;
   /** Runs the task as soon as its current run, if any, has finished. */

@@ -17,7 +17,7 @@ export interface Plot {
   bottom: number;
 }
 
-export interface Position {
+interface Position {
   x: number;
   y: number;
 }

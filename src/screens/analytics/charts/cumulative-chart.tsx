@@ -1,9 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { Circle, G, Line, Path } from 'react-native-svg';
 
-import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import type { CumulativePoint } from '@/domain/analytics/build-analytics';
 import { type Axis, buildAmountAxis, buildDateAxis } from '@/domain/analytics/chart-axes';
@@ -16,6 +14,7 @@ import { ChartGrid } from './chart-grid';
 import { ChartSurface } from './chart-surface';
 import { CumulativeLegend } from './cumulative-legend';
 import { type AmountKey, listSeries } from './cumulative-series';
+import { CardTitle } from '../card-title';
 
 const CHART_HEIGHT = 168;
 
@@ -87,14 +86,10 @@ export function CumulativeChart({ title, points }: CumulativeChartProps): ReactE
 
   return (
     <Card className="gap-1.5 pb-2.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText role="heading" variant="subheading">
-          {title}
-        </AppText>
-        <AppText variant="secondary" color="muted" isTabular>
-          {point === lastPoint ? 'Total' : formatFullDate(new Date(point.dateMs))}
-        </AppText>
-      </View>
+      <CardTitle
+        title={title}
+        detail={point === lastPoint ? 'Total' : formatFullDate(new Date(point.dateMs))}
+      />
       <CumulativeLegend series={series} point={point} />
       <ChartSurface
         name="cumulative-chart"

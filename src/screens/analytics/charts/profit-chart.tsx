@@ -4,7 +4,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Line, Path } from 'react-native-svg';
 
-import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { type Axis, buildAmountAxis } from '@/domain/analytics/chart-axes';
 import { summarizeProfitChart } from '@/domain/analytics/chart-summaries';
@@ -24,6 +23,7 @@ import {
 import { ChartGrid } from './chart-grid';
 import { ChartSurface } from './chart-surface';
 import { ProfitReadout } from './profit-readout';
+import { CardTitle } from '../card-title';
 
 const CHART_HEIGHT = 156;
 /** Keeps the cursor visible below a bar that fills the plot. */
@@ -94,14 +94,7 @@ export function ProfitChart({ soldEvents }: { soldEvents: readonly EventAmounts[
   return (
     <Card className="p-0">
       <View className="gap-1.5 p-3.5 pb-2">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText role="heading" variant="subheading">
-            Profit per game
-          </AppText>
-          <AppText variant="secondary" color="muted">
-            {formatCount(soldEvents.length, 'game')}
-          </AppText>
-        </View>
+        <CardTitle title="Profit per game" detail={formatCount(soldEvents.length, 'game')} />
         <ChartSurface
           name="profit-chart"
           summary={summary}
