@@ -3,10 +3,11 @@ import { Platform } from 'react-native';
 
 import { createExpoPushGateway } from './expo-push-gateway';
 
-// In Expo Go, which jest-expo claims to be, importing the library logs a warning.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+// The library cannot be loaded, because jest-expo lacks its Android native modules.
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: { HIGH: 6 },
+  PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -54,11 +55,11 @@ it('resolves a permission request to its answer', async () => {
 });
 
 it.each([
-  ['requestPermission', 'requestPermissionsAsync'],
-  ['schedule', 'scheduleNotificationAsync'],
+  ['requestPermission', Notifications.requestPermissionsAsync],
+  ['schedule', Notifications.scheduleNotificationAsync],
 ])('creates the channel first in %s, on Android only', async (method, libraryFunction) => {
   let channelCalls;
-  Notifications[libraryFunction].mockImplementationOnce(async () => {
+  libraryFunction.mockImplementationOnce(async () => {
     channelCalls = [...Notifications.setNotificationChannelAsync.mock.calls];
     return {};
   });
