@@ -125,7 +125,7 @@ test('a cancelled game with 20 seats, the largest amounts and the longest name',
   const page = await openApp(`/games/${eventId}`);
   await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
   await captureScreen(page, 'event-detail-limits');
-  await getControl(page, /^Seat 103/).scrollIntoViewIfNeeded();
+  await getControl(page, /^Seat 101/).evaluate((row) => row.scrollIntoView());
   await captureScreen(page, 'event-detail-limits-seats');
 
   await getControl(page, 'Mark all sold').tap();

@@ -16,6 +16,9 @@ import { PurchaseBanner } from './purchase-banner';
 import { SeatActionTiles } from './seat-action-tiles';
 import { SeatRows } from './seat-rows';
 
+/** With more seats, the actions go above the card, where they are visible without scrolling. */
+const MAX_SEAT_COUNT_ABOVE_ACTIONS = 4;
+
 export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): ReactElement {
   const { eventId } = route.params;
   const seasonData = useAppState((state) => selectSeasonDataOfEvent(state, eventId));
@@ -23,6 +26,8 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): Re
   if (!seasonData || !event) return <MissingRecordScreen recordName="game" />;
 
   const hasTickets = event.tickets.length > 0;
+  const hasManySeats = seasonData.season.seats.length > MAX_SEAT_COUNT_ABOVE_ACTIONS;
+  const actionTiles = hasTickets && <SeatActionTiles event={event} />;
   return (
     <ScreenContainer
       header={<ScreenHeader title="Game" actions={<EventMenuButton event={event} />} />}
@@ -31,10 +36,11 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): Re
       <ScreenScrollView>
         <DisruptionBanner event={event} />
         <PurchaseBanner event={event} />
+        {hasManySeats && actionTiles}
         <EventCard seasonData={seasonData} event={event}>
           <SeatRows seasonData={seasonData} event={event} />
         </EventCard>
-        {hasTickets && <SeatActionTiles event={event} />}
+        {!hasManySeats && actionTiles}
         <EventReminderList eventId={eventId} />
       </ScreenScrollView>
     </ScreenContainer>
