@@ -11,8 +11,6 @@ function createNativeProject(platform) {
     roots: ['<rootDir>/src'],
     testPathIgnorePatterns: NODE_TEST_DIRECTORIES,
     resolver: 'react-native-worklets/jest/resolver',
-    // expo-font imports expo-asset without declaring it, and npm installs that under expo.
-    modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
     setupFilesAfterEnv: ['<rootDir>/test/setup-native.tsx'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/empty-module.ts', ...moduleNameMapper },
     transformIgnorePatterns: [

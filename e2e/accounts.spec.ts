@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from './support/fixtures';
-import { signIn } from './support/phone';
+import { signIn } from '../dev/phone-page';
 import { createManualSeason } from './sync/manual-season';
 
 async function enterEmailedCode(page, backend, email) {

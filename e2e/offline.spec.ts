@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { signIn } from './support/phone';
+import { signIn } from '../dev/phone-page';
 import { createManualSeason } from './sync/manual-season';
 import { getEditorPath, saveSoldPrice } from './sync/ticket-editor';
 import { ApiSession } from '../dev/sample-data/api-session';

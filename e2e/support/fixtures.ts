@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { test as baseTest, expect } from '@playwright/test';
 
-import { openPhonePage, signIn } from './phone';
 import { startTemporaryBackend } from '../../dev/backend/temporary-backend';
+import { openPhonePage, signIn } from '../../dev/phone-page';
 import { createAccount } from '../../dev/sample-data/api-session';
 import { serveWebApp } from '../../dev/web-export';
 

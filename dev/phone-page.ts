@@ -1,4 +1,16 @@
-const PHONE_CONTEXT_OPTIONS = {
+import type { PushPermission } from '@/lib/platform/push-gateway';
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+
+
+import type { Credentials } from './sample-data/api-session';
+
+export interface PhoneOptions extends BrowserContextOptions {
+  appUrl: string;
+  apiUrl: string;
+  pushPermission?: PushPermission;
+}
+
+const PHONE_CONTEXT_OPTIONS: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   deviceScaleFactor: process.env.SAVE_SCREENSHOTS === '1' ? 2 : 1,
   hasTouch: true,
@@ -12,9 +24,9 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 /** Opens a page that stands for one phone, with storage of its own. */
 export async function openPhonePage(
-  browser,
-  { appUrl, apiUrl, pushPermission, ...contextOptions },
-) {
+  browser: Browser,
+  { appUrl, apiUrl, pushPermission, ...contextOptions }: PhoneOptions,
+): Promise<Page> {
   const context = await browser.newContext({
     ...PHONE_CONTEXT_OPTIONS,
     baseURL: appUrl,
@@ -31,7 +43,7 @@ export async function openPhonePage(
 }
 
 /** Signs in by password from the Sign in screen. */
-export async function signIn(page, { email, password }) {
+export async function signIn(page: Page, { email, password }: Credentials): Promise<void> {
   await page.goto('/');
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('button', { name: 'Use a password' }).click();
