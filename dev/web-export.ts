@@ -44,7 +44,7 @@ export function exportWebApp(): void {
   ];
   execFileSync(
     process.execPath,
-    [EXPO_CLI_PATH, ...exportArguments, ...(IS_DEV_BUNDLE ? ['--dev'] : [])],
+    [EXPO_CLI_PATH, ...exportArguments, ...(IS_DEV_BUNDLE ? ['--dev', '--no-minify'] : [])],
     {
       cwd: __dirname,
       env: { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1' },
