@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { openSheet } from '@/components/ui/overlay-store';
+import { QrCode } from '@/components/ui/qr-code';
 import { Sheet } from '@/components/ui/sheet';
 import type { ShareLink } from '@/domain/models';
 import { fixedColors } from '@/lib/theme';
@@ -46,12 +46,7 @@ function LinkSheet({ title, url, onClose }: LinkSheetProps): ReactElement {
         aria-label="QR code of the link"
         className="self-center rounded-ticket border border-border bg-white p-6"
       >
-        <QRCode
-          value={url}
-          size={184}
-          color={fixedColors.brandNavy}
-          backgroundColor={fixedColors.white}
-        />
+        <QrCode value={url} size={184} color={fixedColors.brandNavy} />
       </View>
       <AppText
         selectable
