@@ -1,11 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 
+import { groupBy } from '@/domain/collections';
 import { formatEventDateTime, formatMonthDay } from '@/domain/date-format';
 import { getEventStart } from '@/domain/event-time';
 import { formatCount, formatSeats, STATUS_LABELS } from '@/domain/labels';
 import type { EventRecord, Profile, PurchaseType, Season, Ticket } from '@/domain/models';
 import { formatCents } from '@/domain/money';
-import { groupBy } from '@/lib/sync/collections';
 import type { GroupEdits } from '@/lib/sync/field-groups';
 import type { Operation, RejectedEdit, Subject } from '@/lib/sync/operations';
 

@@ -1,6 +1,6 @@
+import { splitIntoChunks } from '@/domain/collections';
 import type { KeyValueStorage, PlatformAdapters } from '@/lib/platform/platform-adapters';
 
-import { splitIntoChunks } from './collections';
 import type { Mutation, Operation, RejectedEdit } from './operations';
 import { rebaseMutations, removeRejectedEdits, selectReportedEdits } from './rejections';
 import type { Rejection } from './send-operations';

@@ -1,7 +1,7 @@
+import { groupBy, indexById } from '@/domain/collections';
 import { getEventStart } from '@/domain/event-time';
 import type { AccountData, EventWithTickets, Season, SeasonData, Team } from '@/domain/models';
 
-import { groupBy, indexById } from './collections';
 import { EMPTY_SNAPSHOT, type Snapshot } from './snapshot';
 import { reuseIfEqual, reuseIfSameItems } from './structural-sharing';
 

@@ -1,6 +1,6 @@
+import { groupBy } from '@/domain/collections';
 import type { TicketStatus } from '@/domain/models';
 
-import { groupBy } from './collections';
 import {
   type EditOperation,
   isEditOperation,

@@ -1,7 +1,7 @@
+import { groupBy } from '@/domain/collections';
 import { getErrorMessage, getErrorStatus, isPermanentError } from '@/lib/api/api-error';
 import type { EditResult, SyncApi } from '@/lib/api/sync';
 
-import { groupBy } from './collections';
 import type { FieldGroupName } from './field-groups';
 import type {
   EventEditOperation,

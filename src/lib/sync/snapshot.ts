@@ -1,7 +1,7 @@
+import { groupBy, indexById } from '@/domain/collections';
 import type { EventWithTickets, Profile, Season, ShareLink, Team, Ticket } from '@/domain/models';
 import type { SyncResponse } from '@/lib/api/sync';
 
-import { groupBy, indexById } from './collections';
 import { reuseIfEqual } from './structural-sharing';
 
 /** An account's rows by id, unordered. */
