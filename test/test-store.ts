@@ -96,3 +96,13 @@ export async function startTestStore({ handleRequest = () => undefined, ...optio
   await waitForState(store, ({ sessionStatus }) => sessionStatus !== 'loading');
   return store;
 }
+
+/** Returns the events of the store's first season. */
+export function listStoredEvents(store) {
+  return store.state.getState().data.seasons[0].events;
+}
+
+/** Returns `field` of each ticket of the store's first season. */
+export function listStoredValues(store, field) {
+  return listStoredEvents(store).flatMap(({ tickets }) => tickets.map((ticket) => ticket[field]));
+}

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 
 import { useScheduleRefresh } from './use-schedule-refresh';
 import { renderScreen } from '../../test/render-screen';
-import { pressControl } from '../../test/ticket-screens';
+import { pressControl } from '../../test/user-actions';
 
 function RefreshButton() {
   return <Button label="Refresh" onPress={useScheduleRefresh('season-id').refreshSchedule} />;

@@ -4,7 +4,7 @@ import { AddSeasonScreen } from './add-season-screen';
 import { buildSeason, buildTeam } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
 import { buildSyncResponse } from '../../../test/test-store';
-import { pressControl } from '../../../test/ticket-screens';
+import { pressControl } from '../../../test/user-actions';
 
 const TEAMS = [
   buildTeam(),

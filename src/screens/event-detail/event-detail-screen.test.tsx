@@ -4,16 +4,10 @@ import { openFaceValueForm } from '@/components/ticket-forms/face-value-form';
 import { openListingForm } from '@/components/ticket-forms/listing-form';
 
 import { EventDetailScreen } from './event-detail-screen';
-import { buildSale, buildSeasonData } from '../../../test/fixtures';
+import { buildSale, buildSeasonData, FUTURE_START, PAST_START } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
-import {
-  FUTURE_START,
-  listStoredEvents,
-  listStoredValues,
-  PAST_START,
-  pressControl,
-  typeText,
-} from '../../../test/ticket-screens';
+import { listStoredEvents, listStoredValues } from '../../../test/test-store';
+import { pressControl, typeText } from '../../../test/user-actions';
 
 const PRICED = { faceValueCents: 8000 };
 const LATER_START = '2999-02-01T00:00:00Z';

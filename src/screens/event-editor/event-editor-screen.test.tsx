@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { EventEditorScreen } from './event-editor-screen';
 import { buildSale, buildSeasonData, buildTeam } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
-import { pressControl } from '../../../test/ticket-screens';
+import { pressControl } from '../../../test/user-actions';
 
 const replaceText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 

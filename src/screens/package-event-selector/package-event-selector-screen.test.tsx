@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PackageEventSelectorScreen } from './package-event-selector-screen';
 import { buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
-import { pressControl } from '../../../test/ticket-screens';
+import { pressControl } from '../../../test/user-actions';
 
 // A virtualized list renders more rows on a timer, which would fire outside `act`.
 jest.useFakeTimers();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { PendingActionsScreen } from './pending-actions-screen';
-import { buildSale, buildSeasonData } from '../../../test/fixtures';
+import { buildSale, buildSeasonData, PAST_START } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
-import { PAST_START, pressControl } from '../../../test/ticket-screens';
+import { pressControl } from '../../../test/user-actions';
 
 // A virtualized list renders more rows on a timer, which would fire outside `act`.
 jest.useFakeTimers();

@@ -5,9 +5,9 @@ import { formatEventDetails } from '@/domain/seasons/event-list';
 import { markUnused } from '@/domain/ticket-status';
 
 import { SeasonHomeScreen } from './season-home-screen';
-import { buildSale, buildSeasonData } from '../../../test/fixtures';
+import { buildSale, buildSeasonData, FUTURE_START, PAST_START } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
-import { FUTURE_START, PAST_START, pressControl } from '../../../test/ticket-screens';
+import { pressControl } from '../../../test/user-actions';
 
 // A virtualized list renders more rows on a timer, which would fire outside `act`.
 jest.useFakeTimers();

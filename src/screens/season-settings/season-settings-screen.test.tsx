@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SeasonSettingsScreen } from './season-settings-screen';
 import { buildSale, buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
-import { pressControl } from '../../../test/ticket-screens';
+import { pressControl } from '../../../test/user-actions';
 
 const replaceText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 

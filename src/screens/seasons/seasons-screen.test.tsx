@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SeasonsScreen } from './seasons-screen';
-import { buildSale, buildSeasonData } from '../../../test/fixtures';
+import { buildSale, buildSeasonData, FUTURE_START } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
-import { FUTURE_START } from '../../../test/ticket-screens';
 
 // A virtualized list renders more rows on a timer, which would fire outside `act`.
 jest.useFakeTimers();

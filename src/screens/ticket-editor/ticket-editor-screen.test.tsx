@@ -1,16 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { TicketEditorScreen } from './ticket-editor-screen';
-import { buildSale, buildSeasonData } from '../../../test/fixtures';
+import { buildSale, buildSeasonData, FUTURE_START, PAST_START } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
-import {
-  FUTURE_START,
-  listStoredEvents,
-  listStoredValues,
-  PAST_START,
-  pressControl,
-  typeText,
-} from '../../../test/ticket-screens';
+import { listStoredEvents, listStoredValues } from '../../../test/test-store';
+import { pressControl, typeText } from '../../../test/user-actions';
 
 /** Opens the first ticket, which has a face value unless `ticket` overrides it. */
 async function renderEditor({ ticket = {}, event = {}, otherEvents = [] } = {}) {
