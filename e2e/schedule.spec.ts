@@ -1,3 +1,4 @@
+import { getControl } from './support/controls';
 import { expect } from './support/fixtures';
 import {
   importSeasonWithSale,
@@ -8,10 +9,8 @@ import {
 } from './support/schedule-fixtures';
 import { completeWizard, fillWizard } from './support/wizard';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
 async function chooseMenuItem(page, name) {
-  await getButton(page, 'More').click();
+  await getControl(page, 'More').click();
   await page.getByRole('dialog').getByText(name).click();
 }
 
@@ -39,14 +38,14 @@ test('acceptance check 3: an unreachable source saves nothing, and Retry imports
   const page = await openApp();
   await fillWizard(page, WIZARD_ANSWERS);
 
-  await getButton(page, 'Import schedule').click();
+  await getControl(page, 'Import schedule').click();
 
   await expect(page.getByRole('heading', { name: 'Couldn’t import the schedule' })).toBeVisible();
-  await expect(getButton(page, 'Add games manually')).toBeVisible();
+  await expect(getControl(page, 'Add games manually')).toBeVisible();
   expect(await account.api.pullSnapshot()).toMatchObject({ seasons: [], events: [], tickets: [] });
 
   await teamSchedule.resetSchedule();
-  await getButton(page, 'Retry').click();
+  await getControl(page, 'Retry').click();
   await expect(page.getByRole('radio', { name: 'Upcoming · 17' })).toBeVisible();
 });
 
@@ -117,14 +116,14 @@ test('a game added before the schedule is published is adopted by the import', a
   await teamSchedule.unpublishSchedule();
   const page = await openApp();
   await fillWizard(page, WIZARD_ANSWERS);
-  await getButton(page, 'Import schedule').click();
-  await getButton(page, 'Add games manually').click();
-  await getButton(page, 'Add game').click();
+  await getControl(page, 'Import schedule').click();
+  await getControl(page, 'Add games manually').click();
+  await getControl(page, 'Add game').click();
   await page.getByRole('textbox', { name: 'Opponent' }).fill(game.opponent.shortName);
   await page
     .getByLabel('Date', { exact: true })
     .fill(new Date(game.startsAt).toLocaleDateString('en-CA', { timeZone: 'America/New_York' }));
-  await getButton(page, 'Add game').click();
+  await getControl(page, 'Add game').click();
   await expect(page.getByRole('radio', { name: 'Upcoming · 1' })).toBeVisible();
 
   await teamSchedule.resetSchedule();
@@ -137,22 +136,22 @@ test('a game added before the schedule is published is adopted by the import', a
 test('a manual game is edited and deleted from its game screen', async ({ openApp, account }) => {
   const page = await openApp(`/seasons/${await account.api.importSeason(NEW_SEASON)}`);
   const openEditor = async () => {
-    await getButton(page, 'Game options').click();
-    await getButton(page, 'Edit or delete game').click();
+    await getControl(page, 'Game options').click();
+    await getControl(page, 'Edit or delete game').click();
   };
   await chooseMenuItem(page, 'Add game');
   await page.getByRole('textbox', { name: 'Opponent' }).fill('Alumni');
-  await getButton(page, 'Add game').click();
+  await getControl(page, 'Add game').click();
   await page.getByRole('button', { name: /^vs Alumni/ }).click();
 
   await openEditor();
   await page.getByLabel('Start time').fill('13:15');
-  await getButton(page, 'Save').click();
+  await getControl(page, 'Save').click();
   await expect(page.getByText(/1:15 PM/).filter({ visible: true })).toBeVisible();
 
   await openEditor();
-  await getButton(page, 'Delete game').click();
-  await getButton(page.getByRole('dialog'), 'Delete game').click();
+  await getControl(page, 'Delete game').click();
+  await getControl(page.getByRole('dialog'), 'Delete game').click();
   await expect(page.getByRole('radio', { name: 'Upcoming · 17' })).toBeVisible();
 });
 
@@ -162,7 +161,7 @@ test('"Some home games" opens My games over Season Home', async ({ openApp }) =>
   await completeWizard(page, { ...WIZARD_ANSWERS, coverage: 'Some home games' });
 
   await expect(page.getByRole('heading', { name: 'My games' })).toBeVisible();
-  await getButton(page, 'Back').click();
+  await getControl(page, 'Back').click();
   await expect(page.getByRole('heading', { name: 'Buffalo Bills' })).toBeVisible();
 });
 
@@ -172,9 +171,9 @@ test('Season Settings replaces a seat after naming its records', async ({ openAp
   await chooseMenuItem(page, 'Season Settings');
 
   await page.getByRole('textbox', { name: 'Seat numbers' }).fill('8-10');
-  await getButton(page, 'Save').click();
+  await getControl(page, 'Save').click();
   await expect(page.getByText('what you recorded on 1 ticket, including 1 sale')).toBeVisible();
-  await getButton(page, 'Remove seat').click();
+  await getControl(page, 'Remove seat').click();
 
   await expect(page.getByText('Row 12, Seats 8–10').last()).toBeVisible();
   const [event] = await account.api.listEvents(seasonId);
@@ -194,8 +193,8 @@ test('the preseason switch adds and removes the preseason games', async ({ openA
 test('deleting a season removes its games and tickets', async ({ openApp, account }) => {
   const page = await openApp(`/seasons/${await account.api.importSeason(NEW_SEASON)}/settings`);
 
-  await getButton(page, 'Delete season').click();
-  await getButton(page.getByRole('dialog'), 'Delete season').click();
+  await getControl(page, 'Delete season').click();
+  await getControl(page.getByRole('dialog'), 'Delete season').click();
 
   await expect(page.getByRole('heading', { name: 'No seasons yet' })).toBeVisible();
   await expect

@@ -1,7 +1,7 @@
 import { markListed, markSold } from '@/domain/ticket-status';
 
 import { expect, test } from './support/fixtures';
-import { buildSampleSeasons } from '../dev/sample-data/sample-seasons';
+import { importUpcomingSeason } from './support/upcoming-season';
 
 const CURRENT_YEAR = new Date().getFullYear();
 const SALE = {
@@ -14,12 +14,7 @@ const SALE = {
 
 /** Imports a $6,480 baseball season with 2 seats. All of next year's games are upcoming. */
 async function importSeason(account, overrides = {}) {
-  const seasonId = await account.api.importSeason({
-    ...buildSampleSeasons(new Date()).baseball,
-    year: CURRENT_YEAR + 1,
-    faceValueCents: null,
-    ...overrides,
-  });
+  const { seasonId } = await importUpcomingSeason(account.api, overrides);
   const listPackageEvents = async () =>
     (await account.api.listEvents(seasonId)).filter((event) => event.purchaseType === 'package');
   return { path: `/seasons/${seasonId}`, listPackageEvents };
@@ -49,7 +44,10 @@ test('marking a past game attended takes 2 taps from Seasons', async ({ account,
   const page = await openApp();
 
   await page.getByRole('button', { name: /^To do/ }).click();
-  await page.getByRole('button', { name: /^Went/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Went:/ })
+    .first()
+    .click();
 
   await expect
     .poll(async () => (await listPackageEvents()).at(-1).tickets.map((ticket) => ticket.attended))

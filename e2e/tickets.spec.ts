@@ -1,5 +1,6 @@
+import { getControl, typeKeys } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getControl, importUpcomingSeason, typeKeys } from './support/ticket-seasons';
+import { importUpcomingSeason } from './support/upcoming-season';
 
 const UPCOMING_ERROR = /This game hasn’t started yet/;
 
@@ -111,6 +112,20 @@ for (const [seats, expectedValues] of [
     expect(phone.getTapCount()).toBeLessThanOrEqual(4);
   });
 }
+
+test('the first sale on a platform, with its fee, takes 4 taps', async ({ account, openApp }) => {
+  const phone = await openSeasonHome({ account, openApp }, ['7', '8']);
+
+  await phone.tapControl(HOME_GAME_ROW);
+  await phone.tapControl('Mark all sold');
+  await phone.typeIntoFocusedField('Sold for', '200');
+  await phone.tapControl('SeatGeek', 'radio');
+  await phone.typeIntoFocusedField('Fees', '20');
+  await phone.tapControl('Save sale');
+
+  await phone.pollChangedTickets(['feesCents', 'platform']).toEqual(['1000 SeatGeek']);
+  expect(phone.getTapCount()).toBeLessThanOrEqual(4);
+});
 
 test('listing a pair takes 3 taps', async ({ account, openApp }) => {
   const phone = await openSeasonHome({ account, openApp }, ['7', '8']);

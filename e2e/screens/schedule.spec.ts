@@ -1,9 +1,9 @@
 import { captureScreen } from '../support/capture-screen';
+import { getControl } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { importSeasonWithSale, test, WIZARD_ANSWERS } from '../support/schedule-fixtures';
 import { fillWizard } from '../support/wizard';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getField = (page, name) => page.getByRole('textbox', { name });
 
 test('the steps of Add Season', async ({ openApp }) => {
@@ -18,17 +18,17 @@ test('the steps of Add Season', async ({ openApp }) => {
   await getField(page, 'Search teams').fill('oklah');
   await captureScreen(page, 'add-season-team');
 
-  await getButton(page, 'Southeastern Oklahoma State Savage Storm').click();
+  await getControl(page, 'Southeastern Oklahoma State Savage Storm').click();
   await captureScreen(page, 'add-season-year');
 
-  await getButton(page, 'Next').click();
+  await getControl(page, 'Next').click();
   await getField(page, 'Section').fill('312');
   await getField(page, 'Row').fill('4');
   await getField(page, 'Seat numbers').fill('7-8');
   await captureScreen(page, 'add-season-seats');
 
-  await getButton(page, 'Next').click();
-  await getButton(page, 'Import schedule').click();
+  await getControl(page, 'Next').click();
+  await getControl(page, 'Import schedule').click();
   await captureScreen(page, 'add-season-package-invalid');
 });
 
@@ -38,7 +38,7 @@ test('the import states of Add Season', async ({ openApp, teamSchedule }) => {
   await captureScreen(page, 'add-season-package');
 
   await teamSchedule.failRequests('timeout');
-  await getButton(page, 'Import schedule').click();
+  await getControl(page, 'Import schedule').click();
   await expect(page.getByRole('heading', { name: 'Importing the schedule' })).toBeVisible();
   await captureScreen(page, 'add-season-importing');
   await expect(page.getByRole('heading', { name: 'Couldn’t import the schedule' })).toBeVisible();
@@ -46,12 +46,12 @@ test('the import states of Add Season', async ({ openApp, teamSchedule }) => {
 
   await teamSchedule.resetSchedule();
   await teamSchedule.unpublishSchedule();
-  await getButton(page, 'Retry').click();
+  await getControl(page, 'Retry').click();
   await expect(page.getByRole('heading', { name: 'Schedule not published yet' })).toBeVisible();
   await captureScreen(page, 'add-season-not-published');
 
   await page.context().setOffline(true);
-  await getButton(page, 'Retry').click();
+  await getControl(page, 'Retry').click();
   await expect(page.getByRole('heading', { name: 'Connect to import schedule' })).toBeVisible();
   await captureScreen(page, 'add-season-offline');
 });
@@ -62,10 +62,10 @@ test('the game editor and Season Settings', async ({ openApp, account }) => {
   await getField(page, 'Opponent').fill('new');
   await captureScreen(page, 'event-editor-new');
 
-  await getButton(page, 'New England Patriots').click();
+  await getControl(page, 'New England Patriots').click();
   await page.getByRole('radio', { name: 'Postseason' }).click();
   await getField(page, 'What you paid').fill('480');
-  await getButton(page, 'Add game').click();
+  await getControl(page, 'Add game').click();
   const findManualEvent = async () =>
     (await account.api.listEvents(seasonId)).find((event) => event.manual);
   await expect.poll(findManualEvent).toBeDefined();
@@ -77,6 +77,6 @@ test('the game editor and Season Settings', async ({ openApp, account }) => {
   await expect(getField(page, 'Seat numbers')).toBeVisible();
   await captureScreen(page, 'season-settings');
   await getField(page, 'Seat numbers').fill('8');
-  await getButton(page, 'Save').click();
+  await getControl(page, 'Save').click();
   await captureScreen(page, 'season-settings-remove-seat');
 });

@@ -9,6 +9,7 @@ import {
 } from '../../dev/sample-data/sample-seasons';
 import { createTeamScheduleClient } from '../../dev/schedule-source/client';
 import { captureScreen } from '../support/capture-screen';
+import { getControl } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const SAMPLE_SEASONS = buildSampleSeasons(new Date());
@@ -20,10 +21,6 @@ const SALE = {
   isPayoutReceived: false,
 };
 
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function scrollList(page, distance) {
   await page.mouse.move(160, 500);
   await page.mouse.wheel(0, distance);
@@ -31,7 +28,7 @@ async function scrollList(page, distance) {
 
 test('Seasons, To do and Season Home without content', async ({ account, openApp }) => {
   const page = await openApp();
-  await clickButton(page, 'Close');
+  await getControl(page, 'Close').click();
   await captureScreen(page, 'seasons-empty');
 
   await page.goto('/to-do');
@@ -56,22 +53,22 @@ test('Seasons and Season Home in mid-season', async ({ account, openApp }) => {
   await scrollList(page, 420);
   await captureScreen(page, 'season-home-collapsed');
 
-  await clickButton(page, 'More');
+  await getControl(page, 'More').click();
   await captureScreen(page, 'season-home-menu');
-  await clickButton(page, 'Select');
+  await getControl(page, 'Select').click();
   await page
     .getByRole('checkbox', { name: /, Home/ })
     .nth(3)
     .click();
   await captureScreen(page, 'season-home-selection');
-  await clickButton(page, 'Close');
+  await getControl(page, 'Close').click();
 
   await page.getByRole('radio', { name: /^Upcoming/ }).click();
   await page.getByRole('checkbox', { name: 'Attended' }).click();
   await expect(page.getByRole('heading', { name: 'No games match' })).toBeVisible();
   await captureScreen(page, 'season-home-no-match');
 
-  await clickButton(page, 'Back');
+  await getControl(page, 'Back').click();
   await page.getByRole('button', { name: /^New England Patriots/ }).click();
   await captureScreen(page, 'season-home-four-seats');
 });
@@ -130,13 +127,13 @@ test('a new season and My games', async ({ account, openApp }) => {
   await captureScreen(page, 'season-home-new');
 
   await page.goto(`/seasons/${seasonId}/my-games`);
-  await clickButton(page, 'Select Fri–Sun');
+  await getControl(page, 'Select Fri–Sun').click();
   const faceValueFields = page.getByRole('textbox', { name: /^Face value per seat,/ });
   await faceValueFields.nth(0).fill('120');
   await faceValueFields.nth(1).fill('1.234');
   await captureScreen(page, 'my-games');
 
-  await clickButton(page, 'Set prices');
+  await getControl(page, 'Set prices').click();
   await page.getByRole('checkbox', { name: 'Without a price' }).click();
   await captureScreen(page, 'my-games-prices');
 });

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { captureScreen } from '../support/capture-screen';
+import { getControl, typeKeys } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getControl, importUpcomingSeason, typeKeys } from '../support/ticket-seasons';
+import { importUpcomingSeason } from '../support/upcoming-season';
 
 const LISTING = { status: 'listed', listPriceCents: 13_000, platform: 'StubHub' };
 const SALE = {

@@ -8,23 +8,16 @@ interface DateBlockProps {
   date: Date;
   /** Shows the month instead of the weekday, in a list that has no month headings. */
   showsMonth?: boolean;
-  isMuted?: boolean;
 }
 
 /** The day of the month under its weekday, at the start of a row. */
-export function DateBlock({
-  date,
-  showsMonth = false,
-  isMuted = false,
-}: DateBlockProps): ReactElement {
+export function DateBlock({ date, showsMonth = false }: DateBlockProps): ReactElement {
   return (
     <View className="min-w-9 items-center">
-      <AppText variant={isMuted ? 'caption' : 'overline'} color="muted">
+      <AppText variant="overline" color="muted">
         {format(date, showsMonth ? 'MMM' : 'EEE')}
       </AppText>
-      <AppText variant={isMuted ? 'label' : 'figureSmall'} color={isMuted ? 'muted' : 'foreground'}>
-        {date.getDate()}
-      </AppText>
+      <AppText variant="figureSmall">{date.getDate()}</AppText>
     </View>
   );
 }

@@ -11,6 +11,9 @@ import {
 import { AppText } from './ui/app-text';
 import { Toggle } from './ui/toggle';
 
+/** A longer amount takes a smaller size, to fit beside the toggle on the narrowest phone. */
+const MAX_FULL_SIZE_LENGTH = '$99,999.99'.length;
+
 interface NetCostSummaryProps {
   /** The totals of one season, or the sum of several. */
   totals: CostTotals;
@@ -21,6 +24,7 @@ interface NetCostSummaryProps {
 /** The headline cost and the toggle between net and gross. The parent supplies the padding. */
 export function NetCostSummary({ totals, isOn, onChange }: NetCostSummaryProps): ReactElement {
   const { cents, isAhead } = getDisplayedCost(totals, isOn);
+  const amount = formatCents(cents);
   const separateCost = formatSeparateCost(totals, isOn);
 
   return (
@@ -34,8 +38,13 @@ export function NetCostSummary({ totals, isOn, onChange }: NetCostSummaryProps):
           color={isAhead ? 'success' : 'foreground'}
           numberOfLines={isAhead ? 2 : 1}
           adjustsFontSizeToFit
+          className={
+            amount.length > MAX_FULL_SIZE_LENGTH
+              ? 'text-[24px] leading-[36px]'
+              : 'text-[30px] leading-[36px]'
+          }
         >
-          {formatCents(cents)}
+          {amount}
           {isAhead && (
             <AppText variant="figureSmall" color="success" className="leading-[36px]">
               {' ahead'}

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { formatSeatList } from '@/domain/labels';
@@ -6,6 +6,7 @@ import { MAX_SEAT_COUNT, MAX_TEXT_LENGTH } from '@/domain/limits';
 import { getParseError } from '@/domain/parse-result';
 import type { SeatDraft } from '@/domain/schedule/season-draft';
 import { parseSeatList, resizeSeatList } from '@/domain/schedule/seat-list';
+import type { FormSubmit } from '@/hooks/use-form-submit';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 import { AppText } from './ui/app-text';
@@ -16,9 +17,8 @@ import { TextField } from './ui/text-field';
 interface SeatFieldsProps {
   draft: SeatDraft;
   onChange: (changes: Partial<SeatDraft>) => void;
-  isErrorVisible: boolean;
-  /** Called when the quantity cannot change because the typed seats are invalid. */
-  onInvalid: () => void;
+  form: FormSubmit<'seats'>;
+  autoFocus?: boolean;
   onSubmit?: () => void;
 }
 
@@ -33,17 +33,18 @@ const INPUT_PROPS = {
 export function SeatFields({
   draft,
   onChange,
-  isErrorVisible,
-  onInvalid,
+  form,
+  autoFocus,
   onSubmit,
 }: SeatFieldsProps): ReactElement {
   const rowInputRef = useRef<TextInput>(null);
-  const seatsInputRef = useRef<TextInput>(null);
+  const [isQuantityRefused, setIsQuantityRefused] = useState(false);
+  const { error, ...seatsBinding } = form.bindField('seats');
   const seatList = parseSeatList(draft.seatsText);
   const seats = seatList.isValid ? seatList.value : [];
 
   function changeQuantity(difference: number): void {
-    if (!seatList.isValid && draft.seatsText.trim() !== '') return onInvalid();
+    if (!seatList.isValid && draft.seatsText.trim() !== '') return setIsQuantityRefused(true);
     const seatCount = Math.min(Math.max(seats.length + difference, 1), MAX_SEAT_COUNT);
     playSelectionHaptic();
     onChange({ seatsText: formatSeatList(resizeSeatList(seats, seatCount)) });
@@ -55,6 +56,7 @@ export function SeatFields({
         <TextField
           {...INPUT_PROPS}
           label="Section"
+          autoFocus={autoFocus}
           className="flex-1"
           maxLength={MAX_TEXT_LENGTH}
           value={draft.section}
@@ -73,15 +75,15 @@ export function SeatFields({
           onChangeText={(row) => onChange({ row })}
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => seatsInputRef.current?.focus()}
+          onSubmitEditing={() => form.focusField('seats')}
         />
       </View>
       <TextField
         {...INPUT_PROPS}
-        ref={seatsInputRef}
+        {...seatsBinding}
         label="Seat numbers"
         hint="A range like 7-8, or a list like 7, 8, 12."
-        error={isErrorVisible ? getParseError(seatList) : null}
+        error={isQuantityRefused ? getParseError(seatList) : error}
         value={draft.seatsText}
         onChangeText={(seatsText) => onChange({ seatsText })}
         returnKeyType="done"

@@ -2,6 +2,6 @@
 export type ParseResult<Value> =
   { isValid: true; value: Value } | { isValid: false; message: string };
 
-export function getParseError(result: ParseResult<unknown>): string | null {
-  return result.isValid ? null : result.message;
+export function getParseError(result: ParseResult<unknown>): string | undefined {
+  return result.isValid ? undefined : result.message;
 }

@@ -23,6 +23,10 @@ export function isTicketUnsold(ticket: Ticket): boolean {
   return displayStatus === 'held' || displayStatus === 'listed';
 }
 
+export function isPayoutPending(ticket: Ticket): boolean {
+  return ticket.status === 'sold' && !ticket.isPayoutReceived;
+}
+
 /** Resets the ticket to held, clearing every field that depends on a status. */
 export function markHeld(ticket: Ticket): Ticket {
   return {

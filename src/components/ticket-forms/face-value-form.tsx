@@ -2,26 +2,26 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { getAmountError } from '@/domain/draft-fields';
 import { formatCount } from '@/domain/labels';
-import { getAmountError } from '@/domain/tickets/draft-fields';
 import {
   buildSeatPriceChanges,
   getPriceText,
   type SeatPriceDraft,
 } from '@/domain/tickets/seat-price-draft';
 import { filterBySeats, getSeatSelectionError, listSeats } from '@/domain/tickets/seat-selection';
+import { useFormDraft } from '@/hooks/use-form-draft';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 
 import { NoSeatsSheet } from './no-seats-sheet';
 import { type EventFormProps, openEventForm } from './open-event-form';
 import { SeatPriceFields } from './seat-price-fields';
-import { useFormDraft } from './use-form-draft';
-import { useFormSubmit } from './use-form-submit';
 import { useSaveTickets } from './use-save-tickets';
 
 function FaceValueForm({ events, onClose }: EventFormProps): ReactElement {
   const { saveTickets } = useSaveTickets();
   const selectableTickets = events.flatMap((event) => event.tickets);
-  const options = { selectableTickets, skippedTickets: [] };
+  const options = { selectableTickets, skipMessage: '' };
   const { draft, updateDraft, confirmDismiss } = useFormDraft<SeatPriceDraft>(() => ({
     seats: listSeats(selectableTickets),
     basis: 'perSeat',

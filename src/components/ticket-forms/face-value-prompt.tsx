@@ -1,19 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
+import { PriceField } from '@/components/price-fields';
 import { Button } from '@/components/ui/button';
 import { openSheet } from '@/components/ui/overlay-store';
 import { Sheet } from '@/components/ui/sheet';
+import { getAmountError, readAmountCents } from '@/domain/draft-fields';
 import { formatCount } from '@/domain/labels';
 import type { SeasonData } from '@/domain/models';
-import { getAmountError, readAmountCents } from '@/domain/tickets/draft-fields';
 import {
   countReplacedFaceValues,
   type FaceValueAnswer,
   type FaceValueScope,
 } from '@/domain/tickets/face-value';
-
-import { PriceField } from './price-field';
-import { useFormSubmit } from './use-form-submit';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 
 type PromptResult = FaceValueAnswer | 'skipped';
 

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
+import { Chip, ChipGroup } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { mapToChanges } from '@/domain/change-set';
+import { readOptionalText } from '@/domain/draft-fields';
 import { markGiven } from '@/domain/ticket-status';
-import { describeOutcome } from '@/domain/tickets/bulk-actions';
-import { readOptionalText } from '@/domain/tickets/draft-fields';
+import { describeOutcome } from '@/domain/tickets/outcome-text';
+import { listGiftRecipients } from '@/domain/tickets/recipients';
 import { createReimbursementPreset } from '@/domain/tickets/sale-draft';
 import {
   filterBySeats,
@@ -15,15 +17,17 @@ import {
   getSeatOptions,
   getSeatSelectionError,
 } from '@/domain/tickets/seat-selection';
+import { useFormDraft } from '@/hooks/use-form-draft';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 
 import { NoSeatsSheet } from './no-seats-sheet';
 import { type EventFormProps, openEventForm } from './open-event-form';
 import { RecipientField } from './recipient-field';
 import { openSaleForm } from './sale-form';
 import { SeatPicker } from './seat-picker';
-import { useFormDraft } from './use-form-draft';
-import { useFormSubmit } from './use-form-submit';
 import { useSaveTickets } from './use-save-tickets';
+
+const MAX_SUGGESTION_COUNT = 8;
 
 function GiftForm({ events: [event], seasonData, onClose }: EventFormProps): ReactElement {
   const { saveTickets } = useSaveTickets();
@@ -38,6 +42,7 @@ function GiftForm({ events: [event], seasonData, onClose }: EventFormProps): Rea
   }
 
   const tickets = filterBySeats(event.tickets, draft.seats);
+  const recipients = listGiftRecipients(seasonData).slice(0, MAX_SUGGESTION_COUNT);
   const saveGift = async (): Promise<void> => {
     const name = readOptionalText(draft.recipientName);
     const changes = mapToChanges(tickets, (ticket) => ({
@@ -45,7 +50,7 @@ function GiftForm({ events: [event], seasonData, onClose }: EventFormProps): Rea
       recipientName: name ?? ticket.recipientName,
     }));
     const outcome = name === null ? 'given away' : `given to ${name}`;
-    const message = describeOutcome(tickets, outcome, options.skippedTickets);
+    const message = describeOutcome(tickets, outcome, options.skipMessage);
     if (await saveTickets({ tickets: changes }, message)) onClose(true);
   };
   const recordReimbursement = async (): Promise<void> => {
@@ -72,6 +77,19 @@ function GiftForm({ events: [event], seasonData, onClose }: EventFormProps): Rea
         onChangeText={(recipientName) => updateDraft({ recipientName })}
         autoFocus
       />
+      {recipients.length > 0 && (
+        <ChipGroup isScrollable>
+          {recipients.map((recipientName) => (
+            <Chip
+              key={recipientName}
+              role="radio"
+              label={recipientName}
+              isSelected={recipientName === draft.recipientName}
+              onPress={() => updateDraft({ recipientName })}
+            />
+          ))}
+        </ChipGroup>
+      )}
       <RowGroup>
         <ListRow
           icon="swap-horizontal"

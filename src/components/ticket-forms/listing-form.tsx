@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import type { Change } from '@/domain/change-set';
+import { getAmountError } from '@/domain/draft-fields';
 import { formatCount } from '@/domain/labels';
 import type { Ticket } from '@/domain/models';
 import { markListed } from '@/domain/ticket-status';
-import { applyBulkAction, describeOutcome, UNLIST } from '@/domain/tickets/bulk-actions';
-import { getAmountError } from '@/domain/tickets/draft-fields';
+import { applyBulkAction, UNLIST } from '@/domain/tickets/bulk-actions';
+import { describeOutcome } from '@/domain/tickets/outcome-text';
 import { findCommonPlatform } from '@/domain/tickets/platform-fees';
 import {
   buildSeatPriceChanges,
@@ -21,13 +22,13 @@ import {
   getSeatOptions,
   getSeatSelectionError,
 } from '@/domain/tickets/seat-selection';
+import { useFormDraft } from '@/hooks/use-form-draft';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 
 import { NoSeatsSheet } from './no-seats-sheet';
 import { type EventFormProps, openEventForm } from './open-event-form';
 import { PlatformPicker } from './platform-picker';
 import { SeatPriceFields } from './seat-price-fields';
-import { useFormDraft } from './use-form-draft';
-import { useFormSubmit } from './use-form-submit';
 import { useSaveTickets } from './use-save-tickets';
 
 interface ListingDraft extends SeatPriceDraft {
@@ -64,7 +65,7 @@ function ListingForm({ events, onClose }: EventFormProps): ReactElement {
       buildSeatPriceChanges(tickets, priceText, draft.basis, (ticket, priceCents) =>
         markListed(ticket, priceCents, draft.platform),
       ),
-      describeOutcome(tickets, 'listed', options.skippedTickets),
+      describeOutcome(tickets, 'listed', options.skipMessage),
     );
   const unlisting = applyBulkAction(tickets, UNLIST);
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { describeSkippedTickets } from '@/domain/tickets/bulk-actions';
 import type { SeatOptions } from '@/domain/tickets/seat-selection';
 
 interface NoSeatsSheetProps {
@@ -14,8 +13,8 @@ interface NoSeatsSheetProps {
 /** Replaces a several-seat form that has no seat to offer. */
 export function NoSeatsSheet({ title, options, onClose }: NoSeatsSheetProps): ReactElement {
   const message =
-    options.skippedTickets.length > 0
-      ? `${describeSkippedTickets(options.skippedTickets)} To change a seat, open it from its game.`
+    options.skipMessage !== ''
+      ? `${options.skipMessage} To change a seat, open it from its game.`
       : 'Every ticket was deleted. Add a seat back from its game first.';
   return (
     <Sheet

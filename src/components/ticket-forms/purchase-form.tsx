@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 
+import { PurchaseCostField } from '@/components/price-fields';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { OptionRow } from '@/components/ui/option-row';
 import { Sheet } from '@/components/ui/sheet';
+import { getAmountError, readAmountCents } from '@/domain/draft-fields';
 import type { PurchaseType } from '@/domain/models';
 import { formatAmountInput } from '@/domain/money';
 import { isEventPurchased } from '@/domain/ticket-costs';
-import { getAmountError, readAmountCents } from '@/domain/tickets/draft-fields';
 import { buildPurchaseChange } from '@/domain/tickets/purchase';
+import { useFormDraft } from '@/hooks/use-form-draft';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 
 import { type EventFormProps, openEventForm } from './open-event-form';
-import { PurchaseCostField } from './price-field';
-import { useFormDraft } from './use-form-draft';
-import { useFormSubmit } from './use-form-submit';
 
 const PURCHASE_OPTIONS: readonly { purchaseType: PurchaseType; title: string }[] = [
   { purchaseType: 'separate', title: 'Bought separately' },

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
+import { FeesField, PurchaseCostField } from '@/components/price-fields';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { formatIsoDate } from '@/domain/date-format';
-import { describeOutcome } from '@/domain/tickets/bulk-actions';
 import { previewChanges } from '@/domain/tickets/change-preview';
-import { selectPlatform } from '@/domain/tickets/platform-fees';
+import { describeOutcome } from '@/domain/tickets/outcome-text';
+import { isFeeUnknown, selectPlatform } from '@/domain/tickets/platform-fees';
 import { isPurchaseCostMissing } from '@/domain/tickets/purchase';
 import {
   createSaleDraft,
@@ -15,18 +16,17 @@ import {
   type SalePreset,
 } from '@/domain/tickets/sale-draft';
 import { filterBySeats, getSeatOptions } from '@/domain/tickets/seat-selection';
+import { useFormDraft } from '@/hooks/use-form-draft';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useAppState } from '@/store/app-context';
 
 import { NoSeatsSheet } from './no-seats-sheet';
 import { type EventFormProps, openEventForm } from './open-event-form';
 import { PlatformPicker } from './platform-picker';
-import { FeesField, PurchaseCostField } from './price-field';
 import { RecipientField } from './recipient-field';
 import { SaleDetailRows } from './sale-detail-rows';
 import { SaleSummary } from './sale-summary';
 import { SeatPriceFields } from './seat-price-fields';
-import { useFormDraft } from './use-form-draft';
-import { useFormSubmit } from './use-form-submit';
 import { useSaveTickets } from './use-save-tickets';
 
 interface OptionalSaleFieldsProps {
@@ -77,15 +77,20 @@ function SaleForm({
     createSaleDraft(seasons, event, preset, formatIsoDate(new Date())),
   );
   const { priceText, feesText, errors, changeSet } = parseSaleDraft(event, draft);
-  const { bindField, submitForm } = useFormSubmit(errors);
+  const { bindField, focusField, submitForm } = useFormSubmit(errors);
   const options = getSeatOptions([event]);
   if (options.selectableTickets.length === 0) {
     return <NoSeatsSheet title="No seats to sell" options={options} onClose={onClose} />;
   }
 
   const tickets = filterBySeats(event.tickets, draft.seats);
+  const changePlatform = (platform: string | null): void => {
+    const changes = selectPlatform(seasons, platform);
+    updateDraft(changes);
+    if (priceText !== '' && isFeeUnknown({ ...draft, ...changes })) focusField('fees');
+  };
   const saveSale = async (): Promise<void> => {
-    const message = describeOutcome(tickets, 'sold', options.skippedTickets);
+    const message = describeOutcome(tickets, 'sold', options.skipMessage);
     const promptOptions = { eventId: event.id, remembersDismissal: true };
     if (await saveTicketsWithPrompts(changeSet, message, promptOptions)) onClose(true);
   };
@@ -118,10 +123,7 @@ function SaleForm({
           {...bindField('fees')}
         />
       </SeatPriceFields>
-      <PlatformPicker
-        platform={draft.platform}
-        onChange={(platform) => updateDraft(selectPlatform(seasons, platform))}
-      />
+      <PlatformPicker platform={draft.platform} onChange={changePlatform} />
       <OptionalSaleFields draft={draft} onChange={updateDraft} />
       <SaleSummary preview={previewChanges(seasonData, changeSet)} />
     </Sheet>

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { FormField } from '@/components/ui/form-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { describeSkippedTickets } from '@/domain/tickets/bulk-actions';
 import type { AmountBasis } from '@/domain/tickets/seat-amounts';
 import { listSeats, type SeatOptions } from '@/domain/tickets/seat-selection';
 
@@ -38,7 +37,7 @@ export function SeatPicker({
     <FormField
       label={`Seats · ${selectedSeats.length} of ${seats.length}`}
       isLabelHidden={!isCompact}
-      hint={describeSkippedTickets(options.skippedTickets, options.selectableTickets)}
+      hint={options.skipMessage}
       error={error}
       className="gap-0.5"
     >

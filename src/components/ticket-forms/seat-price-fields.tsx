@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { readAmountCents } from '@/domain/tickets/draft-fields';
+import { PriceField } from '@/components/price-fields';
+import { readAmountCents } from '@/domain/draft-fields';
 import { describeSeatAmounts } from '@/domain/tickets/seat-amounts';
 import type { SeatPriceDraft } from '@/domain/tickets/seat-price-draft';
 import type { SeatOptions } from '@/domain/tickets/seat-selection';
+import type { FormSubmit } from '@/hooks/use-form-submit';
 
-import { PriceField } from './price-field';
 import { AmountBasisControl, SeatPicker } from './seat-picker';
-import type { FormSubmit } from './use-form-submit';
 
 interface SeatPriceFieldsProps {
   label: string;

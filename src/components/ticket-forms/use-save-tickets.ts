@@ -1,8 +1,8 @@
 import { showErrorToast } from '@/components/error-toast';
 import { confirmAction } from '@/components/ui/confirm-sheet';
 import type { ChangeSet } from '@/domain/change-set';
-import { formatTickets } from '@/domain/tickets/bulk-actions';
 import { addFaceValueChanges, getFaceValuePromptMessage } from '@/domain/tickets/face-value';
+import { formatTickets } from '@/domain/tickets/outcome-text';
 import { rebaseTicketChange } from '@/domain/tickets/rebase-change';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { useAppStore } from '@/store/app-context';

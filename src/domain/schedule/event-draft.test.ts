@@ -2,43 +2,39 @@ import {
   buildEventChanges,
   changeGameType,
   changeHomeAway,
+  convertDraftToValues,
   convertEventToDraft,
   createEventDraft,
-  parseEventDraft,
+  validateEventDraft,
 } from './event-draft';
 import { buildEvent, buildTeam } from '../../../test/fixtures';
 
 const DRAFT = { ...createEventDraft('TD Garden', new Date(2027, 0, 11, 9)), opponent: 'Heat' };
 
-describe('parseEventDraft', () => {
+describe('convertDraftToValues', () => {
   it('combines the date of one picker with the time of the other', () => {
     const draft = { ...DRAFT, date: new Date(2027, 6, 4, 1), time: new Date(2027, 0, 1, 19, 30) };
 
-    expect(parseEventDraft(draft, []).startsAt).toBe('2027-07-05T02:30:00.000Z');
+    expect(convertDraftToValues(draft, []).startsAt).toBe('2027-07-05T02:30:00.000Z');
   });
 
   it('stores a TBD game at midnight UTC of its local date', () => {
-    expect(parseEventDraft({ ...DRAFT, timeTbd: true }, []).startsAt).toBe(
+    expect(convertDraftToValues({ ...DRAFT, timeTbd: true }, []).startsAt).toBe(
       '2027-01-12T00:00:00.000Z',
     );
   });
 
   it('links an opponent that names a team', () => {
-    const values = parseEventDraft({ ...DRAFT, opponent: ' celtics ' }, [buildTeam()]);
+    const values = convertDraftToValues({ ...DRAFT, opponent: ' celtics ' }, [buildTeam()]);
 
     expect(values).toMatchObject({ opponent: 'Boston Celtics', opponentTeamId: 'NBA-2' });
   });
 
   it('drops the cost of a game in the package', () => {
-    expect(parseEventDraft({ ...DRAFT, purchaseCostText: '90' }, []).purchaseCostCents).toBeNull();
+    expect(
+      convertDraftToValues({ ...DRAFT, purchaseCostText: '90' }, []).purchaseCostCents,
+    ).toBeNull();
   });
-
-  it.each([{ opponent: ' ' }, { purchaseType: 'separate', purchaseCostText: 'abc' }])(
-    'gives null for %j',
-    (changes) => {
-      expect(parseEventDraft({ ...DRAFT, ...changes }, [])).toBeNull();
-    },
-  );
 
   it.each([
     { startsAt: '2027-01-19T03:30:00.000Z' },
@@ -47,7 +43,16 @@ describe('parseEventDraft', () => {
   ])('leaves an unedited event unchanged: %j', (overrides) => {
     const event = buildEvent(overrides);
 
-    expect(event).toMatchObject(parseEventDraft(convertEventToDraft(event), []));
+    expect(event).toMatchObject(convertDraftToValues(convertEventToDraft(event), []));
+  });
+});
+
+describe('validateEventDraft', () => {
+  it.each([
+    [{ opponent: ' ' }, 'opponent'],
+    [{ purchaseType: 'separate', purchaseCostText: 'abc' }, 'purchaseCost'],
+  ])('rejects %j', (changes, field) => {
+    expect(validateEventDraft({ ...DRAFT, ...changes })).toEqual({ [field]: expect.any(String) });
   });
 });
 
@@ -75,7 +80,7 @@ describe('changeHomeAway', () => {
 
 describe('buildEventChanges', () => {
   const event = buildEvent({ startsAt: '2027-01-05T03:00:00Z', tickets: [{ attended: true }, {}] });
-  const values = parseEventDraft(DRAFT, []);
+  const values = convertDraftToValues(DRAFT, []);
 
   it('clears attended when the game moves into the future', () => {
     const { tickets } = buildEventChanges(event, values, new Date(2027, 0, 11));

@@ -2,11 +2,16 @@ import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 
 import { type ChangeSet, mapToChanges } from '../change-set';
+import {
+  type FieldErrors,
+  getAmountError,
+  readAmountCents,
+  readOptionalText,
+} from '../draft-fields';
 import { getEventStart, hasEventStarted } from '../event-time';
 import { formatCount } from '../labels';
 import type { EventRecord, EventWithTickets, GameType, Team } from '../models';
-import { formatAmountInput, parseAmountCents } from '../money';
-import type { ParseResult } from '../parse-result';
+import { formatAmountInput } from '../money';
 import { findTeamByName } from './team-search';
 
 const DEFAULT_START_TIME = { hours: 19, minutes: 0, seconds: 0, milliseconds: 0 };
@@ -82,10 +87,12 @@ export function changeHomeAway(draft: EventDraft, isHome: boolean, homeVenue: st
   return { ...draft, isHome, venue: isHome ? homeVenue : '' };
 }
 
-export function parseOpponent(text: string): ParseResult<string> {
-  return text.trim() === ''
-    ? { isValid: false, message: 'Enter the opponent, or TBD.' }
-    : { isValid: true, value: text.trim() };
+export function validateEventDraft(draft: EventDraft): FieldErrors<'opponent' | 'purchaseCost'> {
+  return {
+    opponent: draft.opponent.trim() === '' ? 'Enter the opponent, or TBD.' : undefined,
+    purchaseCost:
+      draft.purchaseType === 'separate' ? getAmountError(draft.purchaseCostText) : undefined,
+  };
 }
 
 /** A TBD event is stored as 00:00 UTC of its calendar date. */
@@ -97,13 +104,10 @@ function getStartsAt({ date, time, timeTbd }: EventDraft): string {
   return start.toISOString();
 }
 
-/** Returns the values to save, or null while a field of `draft` is invalid. */
-export function parseEventDraft(draft: EventDraft, teams: readonly Team[]): EventValues | null {
+/** The result can be stored once `validateEventDraft` has no errors. */
+export function convertDraftToValues(draft: EventDraft, teams: readonly Team[]): EventValues {
   const { timeTbd, isHome, gameType, cancelled, purchaseType } = draft;
-  const opponent = parseOpponent(draft.opponent);
-  const purchaseCost = parseAmountCents(purchaseType === 'separate' ? draft.purchaseCostText : '');
-  if (!opponent.isValid || !purchaseCost.isValid) return null;
-  const opponentTeam = findTeamByName(teams, opponent.value);
+  const opponentTeam = findTeamByName(teams, draft.opponent);
   return {
     timeTbd,
     isHome,
@@ -111,10 +115,10 @@ export function parseEventDraft(draft: EventDraft, teams: readonly Team[]): Even
     cancelled,
     purchaseType,
     startsAt: getStartsAt(draft),
-    opponent: opponentTeam?.name ?? opponent.value,
+    opponent: opponentTeam?.name ?? draft.opponent.trim(),
     opponentTeamId: opponentTeam?.id ?? null,
-    venue: draft.venue.trim() || null,
-    purchaseCostCents: purchaseCost.value,
+    venue: readOptionalText(draft.venue),
+    purchaseCostCents: purchaseType === 'separate' ? readAmountCents(draft.purchaseCostText) : null,
   };
 }
 

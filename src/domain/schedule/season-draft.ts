@@ -14,14 +14,14 @@ export interface SeatDraft {
 }
 
 /** What the holder has entered about a package, with text as typed. */
-export interface PackageDraft extends SeatDraft {
+export interface SeasonDraft extends SeatDraft {
   packageCostText: string;
   faceValueText: string;
   packageScope: PackageScope | null;
   includesPreseason: boolean;
 }
 
-export const EMPTY_PACKAGE_DRAFT: PackageDraft = {
+export const EMPTY_SEASON_DRAFT: SeasonDraft = {
   section: '',
   row: '',
   seatsText: '',
@@ -44,7 +44,7 @@ export function parsePackageCost(text: string): ParseResult<number> {
 }
 
 /** Returns the season to create, or null while a field of `draft` is missing or invalid. */
-export function buildNewSeason(team: Team, year: number, draft: PackageDraft): NewSeason | null {
+export function buildNewSeason(team: Team, year: number, draft: SeasonDraft): NewSeason | null {
   const seats = parseSeatList(draft.seatsText);
   const packageCost = parsePackageCost(draft.packageCostText);
   const faceValue = parseAmountCents(draft.faceValueText);

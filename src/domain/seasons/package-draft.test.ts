@@ -9,9 +9,9 @@ import { buildEvent, buildSale } from '../../../test/fixtures';
 
 const PRICED_TICKETS = [{ faceValueCents: 8000 }, { faceValueCents: 8000 }];
 
-function buildChanges(eventOverrides, eventDraft) {
+function buildChanges(eventOverrides, eventEdit) {
   const event = buildEvent(eventOverrides);
-  return buildPackageChanges([event], { [event.id]: eventDraft });
+  return buildPackageChanges([event], { [event.id]: eventEdit });
 }
 
 describe('buildPackageChanges', () => {

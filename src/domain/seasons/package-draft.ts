@@ -1,19 +1,19 @@
 import { type Change, type ChangeSet, mapToChanges } from '../change-set';
+import { getAmountError } from '../draft-fields';
 import { formatCount } from '../labels';
 import type { EventRecord, EventWithTickets, Ticket } from '../models';
 import { formatAmountInput, formatCents, parseAmountCents } from '../money';
 import { isEventPurchased, isTicketVoid } from '../ticket-costs';
-import { getAmountError } from '../tickets/draft-fields';
 import { buildPurchaseChange } from '../tickets/purchase';
 
 /** An absent field is unedited, and follows the stored value even when that changes remotely. */
-export interface EventDraft {
+export interface PackageEventEdit {
   isInPackage?: boolean;
   faceValueText?: string;
 }
 
 /** The unsaved edits of the package event selector, by event id. */
-export type PackageDraft = Readonly<Record<string, EventDraft>>;
+export type PackageDraft = Readonly<Record<string, PackageEventEdit>>;
 
 export interface PackageTotals {
   eventCount: number;
@@ -26,7 +26,7 @@ export interface PackageTotals {
 export function updatePackageDraft(
   draft: PackageDraft,
   events: readonly EventWithTickets[],
-  getEdit: (event: EventWithTickets, index: number) => EventDraft,
+  getEdit: (event: EventWithTickets, index: number) => PackageEventEdit,
 ): PackageDraft {
   const entries = events.map((event, index) => [
     event.id,
@@ -35,13 +35,16 @@ export function updatePackageDraft(
   return { ...draft, ...Object.fromEntries(entries) };
 }
 
-export function isEventInPackage(event: EventWithTickets, eventDraft?: EventDraft): boolean {
-  return eventDraft?.isInPackage ?? event.purchaseType === 'package';
+export function isEventInPackage(event: EventWithTickets, eventEdit?: PackageEventEdit): boolean {
+  return eventEdit?.isInPackage ?? event.purchaseType === 'package';
 }
 
 /** Returns the consequence of the draft for an event that is, or becomes, a separate purchase. */
-export function getPurchaseNote(event: EventWithTickets, eventDraft?: EventDraft): string | null {
-  if (isEventInPackage(event, eventDraft)) {
+export function getPurchaseNote(
+  event: EventWithTickets,
+  eventEdit?: PackageEventEdit,
+): string | null {
+  if (isEventInPackage(event, eventEdit)) {
     const { purchaseCostCents } = event;
     return purchaseCostCents === null
       ? null
@@ -58,27 +61,30 @@ export function hasMixedFaceValues({ tickets }: EventWithTickets): boolean {
 }
 
 /** Returns the typed text, else the face value that all tickets share, else blank. */
-export function getFaceValueText(event: EventWithTickets, eventDraft?: EventDraft): string {
+export function getFaceValueText(event: EventWithTickets, eventEdit?: PackageEventEdit): string {
   const sharedCents = hasMixedFaceValues(event) ? null : event.tickets[0]?.faceValueCents;
-  return eventDraft?.faceValueText ?? formatAmountInput(sharedCents ?? null);
+  return eventEdit?.faceValueText ?? formatAmountInput(sharedCents ?? null);
 }
 
 /** Text that was typed for an event outside the package is ignored, so it has no error. */
-export function getFaceValueError(event: EventWithTickets, eventDraft?: EventDraft): string | null {
-  if (!isEventInPackage(event, eventDraft)) return null;
-  return getAmountError(eventDraft?.faceValueText ?? '') ?? null;
+export function getFaceValueError(
+  event: EventWithTickets,
+  eventEdit?: PackageEventEdit,
+): string | null {
+  if (!isEventInPackage(event, eventEdit)) return null;
+  return getAmountError(eventEdit?.faceValueText ?? '') ?? null;
 }
 
 /** Returns the event's tickets with the typed face value, if there is a valid one. */
-function applyFaceValue(event: EventWithTickets, eventDraft?: EventDraft): Ticket[] {
-  if (eventDraft?.faceValueText === undefined) return event.tickets;
-  const result = parseAmountCents(eventDraft.faceValueText);
+function applyFaceValue(event: EventWithTickets, eventEdit?: PackageEventEdit): Ticket[] {
+  if (eventEdit?.faceValueText === undefined) return event.tickets;
+  const result = parseAmountCents(eventEdit.faceValueText);
   if (!result.isValid) return event.tickets;
   return event.tickets.map((ticket) => ({ ...ticket, faceValueCents: result.value }));
 }
 
-export function isEventUnpriced(event: EventWithTickets, eventDraft?: EventDraft): boolean {
-  return applyFaceValue(event, eventDraft).some(
+export function isEventUnpriced(event: EventWithTickets, eventEdit?: PackageEventEdit): boolean {
+  return applyFaceValue(event, eventEdit).some(
     (ticket) => ticket.faceValueCents === null && !isTicketVoid(event, ticket),
   );
 }
@@ -134,8 +140,11 @@ function buildPurchaseChanges(
   );
 }
 
-function buildFaceValueChanges(event: EventWithTickets, eventDraft?: EventDraft): Change<Ticket>[] {
-  const editedTickets = applyFaceValue(event, eventDraft);
+function buildFaceValueChanges(
+  event: EventWithTickets,
+  eventEdit?: PackageEventEdit,
+): Change<Ticket>[] {
+  const editedTickets = applyFaceValue(event, eventEdit);
   return mapToChanges(event.tickets, (ticket, index) => editedTickets[index] ?? ticket).filter(
     ({ before, after }) => before.faceValueCents !== after.faceValueCents,
   );

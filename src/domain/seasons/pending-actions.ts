@@ -1,9 +1,8 @@
-import { type Change, mapToChanges } from '../change-set';
 import { getEventStart, isEventScheduled, isEventUpcoming } from '../event-time';
 import { memoizeByReference } from '../memoize';
 import type { EventWithTickets, SeasonData, Team, Ticket } from '../models';
 import { getEffectivePurchaseType } from '../ticket-costs';
-import { isTicketUnsold } from '../ticket-status';
+import { isPayoutPending, isTicketUnsold } from '../ticket-status';
 
 /** In display order. */
 const PENDING_ACTION_KINDS = [
@@ -28,10 +27,6 @@ export interface PendingActionGroup {
   kind: PendingActionKind;
   /** Latest event first; never empty. */
   actions: PendingAction[];
-}
-
-export function isPayoutPending(ticket: Ticket): boolean {
-  return ticket.status === 'sold' && !ticket.isPayoutReceived;
 }
 
 /** `attendance` applies only once the event is past, which the caller checks. */
@@ -73,15 +68,6 @@ export function listPendingActionGroups(
       .filter(({ tickets }) => tickets.length > 0)
       .filter(({ event }) => kind !== 'attendance' || !isEventUpcoming(event, now)),
   })).filter(({ actions }) => actions.length > 0);
-}
-
-export function markPayoutReceived(ticket: Ticket): Ticket {
-  return { ...ticket, isPayoutReceived: true };
-}
-
-/** Marks the pending payouts among `tickets` as received, and skips every other ticket. */
-export function buildPayoutChanges(tickets: readonly Ticket[]): Change<Ticket>[] {
-  return mapToChanges(tickets.filter(isPayoutPending), markPayoutReceived);
 }
 
 /** Returns the sum of sold prices minus fees. */

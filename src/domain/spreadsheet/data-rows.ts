@@ -1,7 +1,7 @@
 import { isBlankCell, normalizeText } from './cell-text';
 import { type ColumnMatch, EVENT_KEY_FIELDS, isAmountField } from './import-fields';
 import type { TableRow } from './read-table';
-import { readAmountCents } from '../tickets/draft-fields';
+import { readAmountCents } from '../draft-fields';
 
 const TOTALS_LABEL_PATTERN = /^(?:\w+ )?(?:(?:sub)?totals?|sum|averages?|avg)(?: \w+){0,2}$/;
 

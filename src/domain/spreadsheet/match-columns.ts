@@ -6,7 +6,7 @@ import type { ColumnMatch, ImportField } from './import-fields';
 import { parseDateCell } from './parse-date';
 import { normalizeLocationLabel } from './parse-seats';
 import type { Table } from './read-table';
-import { readAmountCents } from '../tickets/draft-fields';
+import { readAmountCents } from '../draft-fields';
 
 const SAMPLE_CELL_COUNT = 50;
 const NUMBER_PATTERN =

@@ -1,7 +1,5 @@
 import { type Change, mapToChanges } from '../change-set';
-import { formatCount, formatSeats, STATUS_LABELS } from '../labels';
 import type { Ticket } from '../models';
-import { markPayoutReceived } from '../seasons/pending-actions';
 import {
   type DisplayStatus,
   getDisplayStatus,
@@ -10,6 +8,7 @@ import {
   markHeld,
   markUnused,
 } from '../ticket-status';
+import { describeOutcome, describeSkippedTickets } from './outcome-text';
 
 export interface BulkAction {
   /** Tickets in any other status are skipped. */
@@ -19,7 +18,7 @@ export interface BulkAction {
   outcome: string;
 }
 
-export interface BulkResult {
+interface BulkResult {
   changes: Change<Ticket>[];
   message: string;
 }
@@ -60,45 +59,17 @@ export const UNLIST: BulkAction = {
   outcome: 'unlisted',
 };
 
-export const MARK_PAYOUT_RECEIVED: BulkAction = {
+export const CLEAR_SALE: BulkAction = {
   sourceStatuses: ['sold'],
-  updateTicket: markPayoutReceived,
-  outcome: 'marked paid',
+  updateTicket: markHeld,
+  outcome: 'no longer sold',
 };
 
-/**
- * Formats as `Seats 7–8`, or as `12 tickets` when `allTickets`, of which `tickets` are a part, span
- * several events, where a seat would not identify its ticket.
- */
-export function formatTickets(tickets: readonly Ticket[], allTickets = tickets): string {
-  const isSingleEvent = new Set(allTickets.map(({ eventId }) => eventId)).size === 1;
-  return isSingleEvent
-    ? formatSeats(tickets.map(({ seat }) => seat))
-    : formatCount(tickets.length, 'ticket');
-}
-
-/** Formats as `Seat 9 skipped (sold).`, or blank when `skippedTickets` is empty. */
-export function describeSkippedTickets(
-  skippedTickets: readonly Ticket[],
-  otherTickets: readonly Ticket[] = [],
-): string {
-  if (skippedTickets.length === 0) return '';
-  const subject = formatTickets(skippedTickets, [...skippedTickets, ...otherTickets]);
-  const statuses = new Set(
-    skippedTickets.map((ticket) => STATUS_LABELS[getDisplayStatus(ticket)].toLowerCase()),
-  );
-  return `${subject} skipped (${[...statuses].join(', ')}).`;
-}
-
-export function describeOutcome(
-  changedTickets: readonly Ticket[],
-  outcome: string,
-  skippedTickets: readonly Ticket[] = [],
-): string {
-  const subject = formatTickets(changedTickets, [...changedTickets, ...skippedTickets]);
-  const summary = changedTickets.length === 0 ? 'Nothing changed.' : `${subject} ${outcome}.`;
-  return `${summary} ${describeSkippedTickets(skippedTickets, changedTickets)}`.trim();
-}
+export const MARK_PAYOUT_RECEIVED: BulkAction = {
+  sourceStatuses: ['sold'],
+  updateTicket: (ticket) => ({ ...ticket, isPayoutReceived: true }),
+  outcome: 'marked paid',
+};
 
 export function applyBulkAction(tickets: readonly Ticket[], action: BulkAction): BulkResult {
   const isApplicable = (ticket: Ticket): boolean =>
@@ -107,7 +78,11 @@ export function applyBulkAction(tickets: readonly Ticket[], action: BulkAction):
   const skippedTickets = tickets.filter((ticket) => !isApplicable(ticket));
   return {
     changes: mapToChanges(changedTickets, action.updateTicket),
-    message: describeOutcome(changedTickets, action.outcome, skippedTickets),
+    message: describeOutcome(
+      changedTickets,
+      action.outcome,
+      describeSkippedTickets(skippedTickets, tickets),
+    ),
   };
 }
 

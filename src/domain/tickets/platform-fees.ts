@@ -1,18 +1,12 @@
+import { readAmountCents } from '../draft-fields';
 import { memoizeByReference } from '../memoize';
 import type { SeasonData, Ticket } from '../models';
 import { formatAmountInput } from '../money';
-import { readAmountCents } from './draft-fields';
 
 export const PRIVATE_PLATFORM = 'Private';
 export const OTHER_PLATFORM = 'Other';
-export const NAMED_PLATFORMS: readonly string[] = [
-  'StubHub',
-  'SeatGeek',
-  'Ticketmaster',
-  'Vivid Seats',
-  'TickPick',
-  PRIVATE_PLATFORM,
-];
+const MARKETPLACES = ['StubHub', 'SeatGeek', 'Ticketmaster', 'Vivid Seats', 'TickPick'];
+export const NAMED_PLATFORMS: readonly string[] = [...MARKETPLACES, PRIVATE_PLATFORM];
 
 export interface FeeDraft {
   platform: string | null;
@@ -56,6 +50,12 @@ export function selectPlatform(
   platform: string | null,
 ): Omit<FeeDraft, 'typedFeesText'> {
   return { platform, feeRatePermille: findLastFeeRatePermille(seasons, platform) };
+}
+
+/** Whether `draft` names a platform that charges fees, but has neither a typed fee nor a rate. */
+export function isFeeUnknown({ platform, feeRatePermille, typedFeesText }: FeeDraft): boolean {
+  const isMarketplace = platform !== null && MARKETPLACES.includes(platform);
+  return isMarketplace && feeRatePermille === null && typedFeesText === null;
 }
 
 /** Returns the text of the fee field: the typed fee, else the suggested one. */

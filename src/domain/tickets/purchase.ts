@@ -1,6 +1,6 @@
 import type { Change } from '../change-set';
+import { readAmountCents } from '../draft-fields';
 import type { EventRecord, PurchaseType } from '../models';
-import { readAmountCents } from './draft-fields';
 
 /** Whether the event is outside the package and its purchase cost has not been entered. */
 export function isPurchaseCostMissing(event: EventRecord): boolean {

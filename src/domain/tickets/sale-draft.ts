@@ -8,7 +8,7 @@ import {
   getAmountError,
   readAmountCents,
   readOptionalText,
-} from './draft-fields';
+} from '../draft-fields';
 import {
   type FeeDraft,
   findCommonPlatform,

@@ -1,6 +1,6 @@
 import { type Change, mapToChanges } from '../change-set';
+import { readAmountCents } from '../draft-fields';
 import type { Ticket } from '../models';
-import { readAmountCents } from './draft-fields';
 import { type AmountBasis, getSeatAmountCents, suggestAmountText } from './seat-amounts';
 import { filterBySeats } from './seat-selection';
 

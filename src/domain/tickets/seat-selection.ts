@@ -1,23 +1,36 @@
+import { formatCount } from '../labels';
 import type { EventWithTickets, Ticket } from '../models';
 import { isTicketUnsold } from '../ticket-status';
+import { describeSkippedTickets } from './outcome-text';
 
-/** The tickets that a several-seat form offers, and those that it cannot change. */
 export interface SeatOptions {
+  /** The tickets that a several-seat form offers. */
   selectableTickets: Ticket[];
-  skippedTickets: Ticket[];
+  /** Names what the form cannot change; blank when it offers every ticket. */
+  skipMessage: string;
 }
 
 /**
- * A sold ticket is never offered. With several events only unsold tickets are, because one seat
- * chip then stands for tickets whose statuses the user cannot see.
+ * A sold ticket is never offered. With several events, only the unsold tickets of those that are not
+ * cancelled are, because one seat chip then stands for tickets whose statuses the user cannot see.
  */
 export function getSeatOptions(events: readonly EventWithTickets[]): SeatOptions {
+  const isSingleEvent = events.length === 1;
   const isSelectable = (ticket: Ticket): boolean =>
-    events.length === 1 ? ticket.status !== 'sold' : isTicketUnsold(ticket);
-  const tickets = events.flatMap((event) => event.tickets);
+    isSingleEvent ? ticket.status !== 'sold' : isTicketUnsold(ticket);
+  const offeredEvents = events.filter((event) => isSingleEvent || !event.cancelled);
+  const cancelledCount = events.length - offeredEvents.length;
+  const tickets = offeredEvents.flatMap((event) => event.tickets);
+  const skipMessages = [
+    describeSkippedTickets(
+      tickets.filter((ticket) => !isSelectable(ticket)),
+      tickets,
+    ),
+    cancelledCount > 0 && `${formatCount(cancelledCount, 'cancelled game')} skipped.`,
+  ];
   return {
     selectableTickets: tickets.filter(isSelectable),
-    skippedTickets: tickets.filter((ticket) => !isSelectable(ticket)),
+    skipMessage: skipMessages.filter(Boolean).join(' '),
   };
 }
 

@@ -1,5 +1,5 @@
+import { isAmountBlank, readAmountCents } from '../draft-fields';
 import type { TicketStatus } from '../models';
-import { isAmountBlank, readAmountCents } from './draft-fields';
 import type { TicketDraft } from './ticket-draft';
 
 function clearSale(draft: TicketDraft): TicketDraft {

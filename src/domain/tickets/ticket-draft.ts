@@ -1,12 +1,12 @@
-import type { SeasonData, Ticket, TicketStatus } from '../models';
-import { formatAmountInput } from '../money';
 import {
   type FieldErrors,
   findInvalidField,
   getAmountError,
   readAmountCents,
   readOptionalText,
-} from './draft-fields';
+} from '../draft-fields';
+import type { SeasonData, Ticket, TicketStatus } from '../models';
+import { formatAmountInput } from '../money';
 import { type FeeDraft, findLastFeeRatePermille, getFeesText } from './platform-fees';
 
 /**

@@ -14,7 +14,7 @@ import {
   UNLIST,
   UNLIST_AND_PLAN_ATTENDANCE,
 } from './bulk-actions';
-import { findInvalidField } from './draft-fields';
+import { findInvalidField } from '../draft-fields';
 import { rebaseTicketChange } from './rebase-change';
 import { createSaleDraft, parseSaleDraft } from './sale-draft';
 import {

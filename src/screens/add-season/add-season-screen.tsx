@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import { confirmDiscard } from '@/components/ui/confirm-sheet';
 import type { League, Team } from '@/domain/models';
-import { EMPTY_PACKAGE_DRAFT, type PackageDraft } from '@/domain/schedule/season-draft';
+import { EMPTY_SEASON_DRAFT, type SeasonDraft } from '@/domain/schedule/season-draft';
 import { getCurrentSeasonYear } from '@/domain/schedule/season-years';
 import { useLeagueTeams } from '@/hooks/use-league-teams';
 import { playSaveHaptic } from '@/lib/haptics';
@@ -41,7 +41,7 @@ function getPreviousStep(step: Step): Step {
 export function AddSeasonScreen({ navigation }: RootScreenProps<'AddSeason'>): ReactElement {
   const [seasonId] = useState(usePlatformAdapters().generateId);
   const [step, setStep] = useState<Step>({ name: 'league' });
-  const [draft, setDraft] = useState(EMPTY_PACKAGE_DRAFT);
+  const [draft, setDraft] = useState(EMPTY_SEASON_DRAFT);
   const leagueTeams = useLeagueTeams(step.name === 'league' ? null : step.league);
   const { submission, submitSeason, clearSubmission } = useSeasonSubmission(seasonId);
   const season = useAppState((state) => selectSeasonData(state, seasonId)?.season);
@@ -57,7 +57,7 @@ export function AddSeasonScreen({ navigation }: RootScreenProps<'AddSeason'>): R
   }, [navigation, season]);
 
   // The header's button, Android's back button and a swipe all go back one step.
-  const hasAnswers = step.name !== 'league' || draft !== EMPTY_PACKAGE_DRAFT;
+  const hasAnswers = step.name !== 'league' || draft !== EMPTY_SEASON_DRAFT;
   usePreventRemove(hasAnswers, async ({ data }) => {
     if (data.action.type === 'REPLACE') navigation.dispatch(data.action);
     else if (submission) clearSubmission();
@@ -70,7 +70,7 @@ export function AddSeasonScreen({ navigation }: RootScreenProps<'AddSeason'>): R
     setStep({ name: 'year', league, team, year: getCurrentSeasonYear(league, new Date()) });
   }, []);
 
-  function updateDraft(changes: Partial<PackageDraft>): void {
+  function updateDraft(changes: Partial<SeasonDraft>): void {
     setDraft((current) => ({ ...current, ...changes }));
   }
 

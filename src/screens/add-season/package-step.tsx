@@ -1,26 +1,27 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { PackageCostField } from '@/components/package-cost-field';
+import { PackageCostField, PriceField } from '@/components/price-fields';
 import { ScreenScrollView } from '@/components/screen-container';
-import { AmountField } from '@/components/ui/amount-field';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { FormField } from '@/components/ui/form-field';
 import type { RowContentProps } from '@/components/ui/list-row';
 import { OptionRow } from '@/components/ui/option-row';
 import { ToggleRow } from '@/components/ui/toggle';
+import { getAmountError } from '@/domain/draft-fields';
 import { formatSeasonYear, formatSeatLocation } from '@/domain/labels';
 import type { PackageScope, Team } from '@/domain/models';
-import { parseAmountCents } from '@/domain/money';
 import { getParseError } from '@/domain/parse-result';
 import {
   buildNewSeason,
   hasPreseason,
   type NewSeason,
-  type PackageDraft,
+  parsePackageCost,
+  type SeasonDraft,
 } from '@/domain/schedule/season-draft';
 import { parseSeatList } from '@/domain/schedule/seat-list';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 
 import { StepHeading, WizardStep } from './wizard-step';
 
@@ -39,16 +40,12 @@ const SCOPE_OPTIONS: (RowContentProps & { scope: PackageScope })[] = [
 interface PackageStepProps {
   team: Team;
   year: number;
-  draft: PackageDraft;
-  onChange: (changes: Partial<PackageDraft>) => void;
+  draft: SeasonDraft;
+  onChange: (changes: Partial<SeasonDraft>) => void;
   onSubmit: (season: NewSeason) => void;
 }
 
-function formatSummary(
-  team: Team,
-  year: number,
-  { section, row, seatsText }: PackageDraft,
-): string {
+function formatSummary(team: Team, year: number, { section, row, seatsText }: SeasonDraft): string {
   const seatList = parseSeatList(seatsText);
   const seats = seatList.isValid ? seatList.value : [];
   const location = formatSeatLocation({ section: section.trim(), row: row.trim(), seats });
@@ -62,14 +59,19 @@ export function PackageStep({
   onChange,
   onSubmit,
 }: PackageStepProps): ReactElement {
-  const [isErrorVisible, setIsErrorVisible] = useState(false);
-  const isScopeErrorVisible = isErrorVisible && draft.packageScope === null;
+  const { bindField, submitForm } = useFormSubmit({
+    packageCost: getParseError(parsePackageCost(draft.packageCostText)),
+    faceValue: getAmountError(draft.faceValueText),
+    scope: draft.packageScope === null ? 'Pick one of these.' : undefined,
+  });
 
   function submitPackage(): void {
+    // The keyboard would cover the scope options and their error.
     Keyboard.dismiss();
-    const season = buildNewSeason(team, year, draft);
-    if (season) onSubmit(season);
-    else setIsErrorVisible(true);
+    submitForm(() => {
+      const season = buildNewSeason(team, year, draft);
+      if (season) onSubmit(season);
+    });
   }
 
   return (
@@ -85,17 +87,17 @@ export function PackageStep({
         <PackageCostField
           value={draft.packageCostText}
           onChangeText={(packageCostText) => onChange({ packageCostText })}
-          isErrorVisible={isErrorVisible}
+          {...bindField('packageCost')}
         />
-        <AmountField
+        <PriceField
           label="Face value per seat, per game (optional)"
-          error={isErrorVisible ? getParseError(parseAmountCents(draft.faceValueText)) : null}
           value={draft.faceValueText}
           onChangeText={(faceValueText) => onChange({ faceValueText })}
+          {...bindField('faceValue')}
         />
         <View className="mt-1 gap-1.5">
           {/* The error is above the options, where a small screen shows it without scrolling. */}
-          <FormField label={SCOPE_LABEL} error={isScopeErrorVisible ? 'Pick one of these.' : null}>
+          <FormField label={SCOPE_LABEL} error={bindField('scope').error}>
             {null}
           </FormField>
           <View role="radiogroup" aria-label={SCOPE_LABEL} className="gap-2.5">

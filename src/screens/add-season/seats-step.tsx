@@ -1,12 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { ScreenScrollView } from '@/components/screen-container';
 import { SeatFields } from '@/components/seat-fields';
 import { Button } from '@/components/ui/button';
 import { formatSeasonYear } from '@/domain/labels';
 import type { Team } from '@/domain/models';
+import { getParseError } from '@/domain/parse-result';
 import type { SeatDraft } from '@/domain/schedule/season-draft';
 import { parseSeatList } from '@/domain/schedule/seat-list';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 
 import { StepHeading, WizardStep } from './wizard-step';
 
@@ -19,13 +21,9 @@ interface SeatsStepProps {
 }
 
 export function SeatsStep({ team, year, draft, onChange, onNext }: SeatsStepProps): ReactElement {
-  const [isErrorVisible, setIsErrorVisible] = useState(false);
+  const form = useFormSubmit({ seats: getParseError(parseSeatList(draft.seatsText)) });
+  const submitSeats = (): void => form.submitForm(onNext);
   const text = `${team.shortName} · ${formatSeasonYear({ league: team.league, year })}`;
-
-  function submitSeats(): void {
-    if (parseSeatList(draft.seatsText).isValid) onNext();
-    else setIsErrorVisible(true);
-  }
 
   return (
     <WizardStep
@@ -37,8 +35,8 @@ export function SeatsStep({ team, year, draft, onChange, onNext }: SeatsStepProp
         <SeatFields
           draft={draft}
           onChange={onChange}
-          isErrorVisible={isErrorVisible}
-          onInvalid={() => setIsErrorVisible(true)}
+          form={form}
+          autoFocus={draft.seatsText === ''}
           onSubmit={submitSeats}
         />
       </ScreenScrollView>

@@ -21,7 +21,13 @@ import { StepHeading, WizardStep } from './wizard-step';
 
 type SelectTeam = (team: Team) => void;
 
-const TeamRow = memo(function TeamRow({ team, onSelect }: { team: Team; onSelect: SelectTeam }) {
+const TeamRow = memo(function TeamRow({
+  team,
+  onSelect,
+}: {
+  team: Team;
+  onSelect: SelectTeam;
+}): ReactElement {
   return (
     <ListRow
       title={team.name}
@@ -77,6 +83,7 @@ export function TeamStep({ leagueTeams, onSelect }: TeamStepProps): ReactElement
           autoComplete="off"
           clearButtonMode="while-editing"
           returnKeyType="search"
+          autoFocus
         />
       </View>
       {matches ? (

@@ -6,7 +6,7 @@ import { ScreenContainer, ScreenScrollView } from '@/components/screen-container
 import { TabHeader } from '@/components/screen-header';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { findDefaultSeason } from '@/domain/analytics/default-season';
+import { sortSeasonsByProximity } from '@/domain/seasons/season-order';
 import { useAppState } from '@/store/app-context';
 
 import { AnalyticsContent } from './analytics-content';
@@ -31,7 +31,8 @@ export function AnalyticsScreen(): ReactElement {
   const [seasonId, setSeasonId] = useState<string | null>(null);
   const [openedAt] = useState(() => new Date());
   const seasonData =
-    seasons.find(({ season }) => season.id === seasonId) ?? findDefaultSeason(seasons, openedAt);
+    seasons.find(({ season }) => season.id === seasonId) ??
+    sortSeasonsByProximity(seasons, openedAt)[0];
 
   return (
     <ScreenContainer header={<TabHeader title="Analytics" />}>

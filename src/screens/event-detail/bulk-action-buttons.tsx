@@ -7,8 +7,7 @@ import type { EventWithTickets } from '@/domain/models';
 import { getEventAttendanceError } from '@/domain/tickets/attendance';
 import { MARK_ATTENDED } from '@/domain/tickets/bulk-actions';
 import { getHeldOrListedSeats } from '@/domain/tickets/seat-selection';
-
-import { useBulkAction } from './use-bulk-action';
+import { useBulkAction } from '@/hooks/use-bulk-action';
 
 export function BulkActionButtons({ event }: { event: EventWithTickets }): ReactElement {
   const runBulkAction = useBulkAction(event.tickets);

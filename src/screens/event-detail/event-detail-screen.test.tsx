@@ -132,6 +132,15 @@ describe('the sale form', () => {
 });
 
 describe('the gift form', () => {
+  it('offers an earlier recipient', async () => {
+    const earlierGift = { status: 'given', recipientName: 'Sam' };
+    const { store } = await renderEvent({ tickets: [earlierGift, {}] });
+    await pressControl('Give');
+    await pressControl('Sam', 'radio');
+    await pressControl('Save gift');
+    expect(listStoredValues(store, 'recipientName')).toEqual(['Sam', 'Sam']);
+  });
+
   it('records a reimbursement as a private sale at cost', async () => {
     const { store } = await renderEvent();
     await pressControl('Give');
@@ -181,6 +190,15 @@ describe('forms for several events', () => {
     await pressControl('Save listing');
     expect(listStoredValues(store, 'listPriceCents')).toEqual([9000, 9000, 9000, null]);
     expect(screen.getByText('3 tickets listed. 1 ticket skipped (sold).')).toBeOnTheScreen();
+  });
+
+  it('does not list a cancelled event', async () => {
+    const { store, eventIds } = await renderEvent({}, [{ startsAt: LATER_START, cancelled: true }]);
+    act(() => void openListingForm(eventIds));
+    await typeText('List price per seat', '90');
+    await pressControl('Save listing');
+    expect(listStoredValues(store, 'listPriceCents')).toEqual([9000, 9000, null, null]);
+    expect(screen.getByText(/listed\. 1 cancelled game skipped\./)).toBeOnTheScreen();
   });
 
   it('sets one face value on every ticket', async () => {

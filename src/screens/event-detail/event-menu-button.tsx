@@ -5,15 +5,13 @@ import { openPurchaseForm } from '@/components/ticket-forms/purchase-form';
 import { IconButton } from '@/components/ui/icon-button';
 import { type MenuItem, openMenu } from '@/components/ui/menu-sheet';
 import type { EventWithTickets } from '@/domain/models';
+import { isPayoutPending } from '@/domain/ticket-status';
 import { MARK_PAYOUT_RECEIVED } from '@/domain/tickets/bulk-actions';
-
-import { useBulkAction } from './use-bulk-action';
+import { useBulkAction } from '@/hooks/use-bulk-action';
 
 export function EventMenuButton({ event }: { event: EventWithTickets }): ReactElement {
   const navigation = useNavigation();
-  const unpaidTickets = event.tickets.filter(
-    ({ status, isPayoutReceived }) => status === 'sold' && !isPayoutReceived,
-  );
+  const unpaidTickets = event.tickets.filter(isPayoutPending);
   const runBulkAction = useBulkAction(unpaidTickets);
   const { id: eventId, seasonId } = event;
 

@@ -17,10 +17,9 @@ import {
   MARK_UNUSED,
 } from '@/domain/tickets/bulk-actions';
 import { getDefaultSeats, getSeatOptions } from '@/domain/tickets/seat-selection';
+import { useBulkAction } from '@/hooks/use-bulk-action';
 import { useNow } from '@/hooks/use-now';
 import { mergeClassNames } from '@/lib/class-names';
-
-import { useBulkAction } from './use-bulk-action';
 
 /** Fits the longest word of a label at the default text size. */
 const MIN_TILE_WIDTH = 50;

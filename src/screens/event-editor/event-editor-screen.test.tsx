@@ -44,7 +44,7 @@ it('adds a postseason game as a separate purchase', async () => {
   const { getEvents } = await renderEditor();
   replaceText('Opponent', 'TBD');
   await pressControl('Postseason', 'radio');
-  replaceText('What you paid, all seats (optional)', '480');
+  replaceText('What you paid', '480');
 
   await pressControl('Add game');
 

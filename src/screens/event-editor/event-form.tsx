@@ -10,15 +10,17 @@ import { showToast } from '@/components/ui/overlay-store';
 import type { EventWithTickets, SeasonData } from '@/domain/models';
 import {
   buildEventChanges,
+  convertDraftToValues,
   convertEventToDraft,
   createEventDraft,
   describeEventDeletion,
-  type EventDraft,
   getHomeVenue,
-  parseEventDraft,
+  validateEventDraft,
 } from '@/domain/schedule/event-draft';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormDraft } from '@/hooks/use-form-draft';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { playSaveHaptic } from '@/lib/haptics';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -42,33 +44,25 @@ export function EventForm({ seasonData, event }: EventFormProps): ReactElement {
   const homeVenue = getHomeVenue(seasonData.events);
   // Edits are compared with the event as it was opened, so that another phone's changes survive.
   const [initialEvent] = useState(event);
-  const [initialDraft] = useState(() =>
+  const { draft, updateDraft, isDirty } = useFormDraft(() =>
     event ? convertEventToDraft(event) : createEventDraft(homeVenue, new Date()),
   );
-  const [draft, setDraft] = useState(initialDraft);
-  const [isErrorVisible, setIsErrorVisible] = useState(false);
-  const disableDiscardGuard = useDiscardGuard(
-    JSON.stringify(draft) !== JSON.stringify(initialDraft),
-  );
+  const { bindField, submitForm, isSubmitting } = useFormSubmit(validateEventDraft(draft));
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
-  function updateDraft(changes: Partial<EventDraft>): void {
-    setDraft((current) => ({ ...current, ...changes }));
-  }
-
-  const save = useAsyncAction(async () => {
-    const values = parseEventDraft(draft, teams);
-    if (values === null) return setIsErrorVisible(true);
+  async function saveEvent(): Promise<void> {
+    const values = convertDraftToValues(draft, teams);
     if (initialEvent) {
       const changes = buildEventChanges(initialEvent, values, new Date());
-      if (!(await saveChanges(changes, 'Game saved'))) return;
+      if (!(await saveChanges(changes, 'Game saved.'))) return;
     } else {
       await createEvent({ ...values, seasonId: seasonData.season.id });
       playSaveHaptic();
-      showToast({ message: 'Game added' });
+      showToast({ message: 'Game added.' });
     }
     disableDiscardGuard();
     navigation.goBack();
-  });
+  }
 
   const deletion = useAsyncAction(async (deletedEvent: EventWithTickets) => {
     const isConfirmed = await confirmAction({
@@ -81,7 +75,7 @@ export function EventForm({ seasonData, event }: EventFormProps): ReactElement {
     disableDiscardGuard();
     navigation.pop(navigation.getState().routes.at(-2)?.name === 'EventDetail' ? 2 : 1);
     await deleteEvent(deletedEvent);
-    showToast({ message: 'Game deleted' });
+    showToast({ message: 'Game deleted.' });
   });
 
   return (
@@ -104,8 +98,8 @@ export function EventForm({ seasonData, event }: EventFormProps): ReactElement {
       footer={
         <Button
           label={event ? 'Save' : 'Add game'}
-          onPress={save.run}
-          isLoading={save.isPending}
+          onPress={() => submitForm(saveEvent)}
+          isLoading={isSubmitting}
           className="flex-1"
         />
       }
@@ -115,7 +109,8 @@ export function EventForm({ seasonData, event }: EventFormProps): ReactElement {
           teams={teams}
           value={draft.opponent}
           onChangeText={(opponent) => updateDraft({ opponent })}
-          isErrorVisible={isErrorVisible}
+          autoFocus={!event}
+          {...bindField('opponent')}
         />
         <ScheduleFields
           draft={draft}
@@ -123,7 +118,12 @@ export function EventForm({ seasonData, event }: EventFormProps): ReactElement {
           homeVenue={homeVenue}
           isCancellable={event !== undefined}
         />
-        <PurchaseFields draft={draft} onChange={updateDraft} isErrorVisible={isErrorVisible} />
+        <PurchaseFields
+          draft={draft}
+          onChange={updateDraft}
+          seatCount={event?.tickets.length ?? seasonData.season.seats.length}
+          costField={bindField('purchaseCost')}
+        />
       </ScreenScrollView>
     </ScreenContainer>
   );

@@ -5,9 +5,8 @@ import { Chip, ChipGroup } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import type { Team } from '@/domain/models';
-import { getParseError } from '@/domain/parse-result';
-import { parseOpponent } from '@/domain/schedule/event-draft';
 import { findTeamByName, searchTeams } from '@/domain/schedule/team-search';
+import type { FieldBinding } from '@/hooks/use-form-submit';
 import { useLeagueTeams } from '@/hooks/use-league-teams';
 import { useAppState } from '@/store/app-context';
 
@@ -26,11 +25,11 @@ export function useOpponentTeams({ id, league }: Team): readonly Team[] {
   );
 }
 
-interface OpponentFieldProps {
+interface OpponentFieldProps extends FieldBinding {
   teams: readonly Team[];
   value: string;
   onChangeText: (text: string) => void;
-  isErrorVisible: boolean;
+  autoFocus: boolean;
 }
 
 /** A free-text name, with suggestions from `teams`. */
@@ -38,7 +37,7 @@ export function OpponentField({
   teams,
   value,
   onChangeText,
-  isErrorVisible,
+  ...fieldProps
 }: OpponentFieldProps): ReactElement {
   const namedTeam = findTeamByName(teams, value);
   const isSuggesting = value.trim() !== '' && namedTeam?.name !== value;
@@ -49,13 +48,13 @@ export function OpponentField({
         label="Opponent"
         value={value}
         onChangeText={onChangeText}
-        error={isErrorVisible ? getParseError(parseOpponent(value)) : null}
         trailing={namedTeam && <TeamLogo team={namedTeam} size={28} />}
         maxLength={MAX_TEXT_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="done"
+        {...fieldProps}
       />
       {suggestions.length > 0 && (
         <ChipGroup isScrollable>

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { AmountField } from '@/components/ui/amount-field';
+import { PurchaseCostField } from '@/components/price-fields';
 import { FormField } from '@/components/ui/form-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { parseAmountCents } from '@/domain/money';
-import { getParseError } from '@/domain/parse-result';
 import type { EventDraft } from '@/domain/schedule/event-draft';
+import type { FieldBinding } from '@/hooks/use-form-submit';
 
 const PURCHASE_TYPE_OPTIONS = [
   { value: 'package', label: 'In my package' },
@@ -15,13 +14,15 @@ const PURCHASE_TYPE_OPTIONS = [
 interface PurchaseFieldsProps {
   draft: EventDraft;
   onChange: (changes: Partial<EventDraft>) => void;
-  isErrorVisible: boolean;
+  seatCount: number;
+  costField: FieldBinding;
 }
 
 export function PurchaseFields({
   draft,
   onChange,
-  isErrorVisible,
+  seatCount,
+  costField,
 }: PurchaseFieldsProps): ReactElement {
   return (
     <>
@@ -34,11 +35,11 @@ export function PurchaseFields({
         />
       </FormField>
       {draft.purchaseType === 'separate' && (
-        <AmountField
-          label="What you paid, all seats (optional)"
-          error={isErrorVisible ? getParseError(parseAmountCents(draft.purchaseCostText)) : null}
+        <PurchaseCostField
+          seatCount={seatCount}
           value={draft.purchaseCostText}
           onChangeText={(purchaseCostText) => onChange({ purchaseCostText })}
+          {...costField}
         />
       )}
     </>

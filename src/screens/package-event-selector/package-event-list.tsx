@@ -42,6 +42,7 @@ export function PackageEventList({ events, editor }: PackageEventListProps): Rea
       data={items}
       keyExtractor={({ event }) => event.id}
       windowSize={5}
+      keyboardDismissMode="on-drag"
       // On Android, clipping a focused field's row dismisses the keyboard.
       removeClippedSubviews={false}
       renderScrollComponent={renderScrollView}
@@ -76,7 +77,7 @@ export function PackageEventList({ events, editor }: PackageEventListProps): Rea
       renderItem={({ item }) => (
         <PackageEventRow
           {...item}
-          eventDraft={editor.draft[item.event.id]}
+          eventEdit={editor.draft[item.event.id]}
           onEdit={editor.editEvent}
         />
       )}

@@ -14,7 +14,7 @@ import { findOpponentTeam, formatMatchup, getDisruptionLabel } from '@/domain/la
 import type { EventWithTickets } from '@/domain/models';
 import { formatEventDetails, type MonthListItem } from '@/domain/seasons/event-list';
 import {
-  type EventDraft,
+  type PackageEventEdit,
   getFaceValueError,
   getFaceValueText,
   getPurchaseNote,
@@ -25,26 +25,30 @@ import { useAppState } from '@/store/app-context';
 
 /** Above this font scale, the face value field moves below the event's text. */
 const MAX_INLINE_FONT_SCALE = 1.3;
+/** Below this window width, the date joins the details to leave the field its width. */
+const MIN_WIDTH_FOR_DATE_BLOCK = 360;
 
 interface PackageEventRowProps extends MonthListItem {
-  eventDraft: EventDraft | undefined;
-  onEdit: (event: EventWithTickets, edit: EventDraft) => void;
+  eventEdit: PackageEventEdit | undefined;
+  onEdit: (event: EventWithTickets, edit: PackageEventEdit) => void;
 }
 
 export const PackageEventRow = memo(function PackageEventRow({
-  eventDraft,
+  eventEdit,
   onEdit,
   ...item
 }: PackageEventRowProps): ReactElement {
   const { event } = item;
   const opponentTeam = useAppState((state) => findOpponentTeam(event, state.data.teamsById));
-  const isFieldInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const isFieldInline = fontScale <= MAX_INLINE_FONT_SCALE;
+  const hasDateBlock = width >= MIN_WIDTH_FOR_DATE_BLOCK;
   const start = getEventStart(event);
   const matchup = formatMatchup(event, opponentTeam);
-  const details = getPurchaseNote(event, eventDraft) ?? formatEventDetails(event);
+  const details = getPurchaseNote(event, eventEdit) ?? formatEventDetails(event);
   const eventLabel = `${matchup}, ${formatWeekdayDate(start)}`;
-  const isInPackage = isEventInPackage(event, eventDraft);
-  const error = getFaceValueError(event, eventDraft);
+  const isInPackage = isEventInPackage(event, eventEdit);
+  const error = getFaceValueError(event, eventEdit);
 
   return (
     <MonthListRow {...item}>
@@ -57,13 +61,13 @@ export const PackageEventRow = memo(function PackageEventRow({
           className="min-h-[66px] shrink grow flex-row items-center gap-1.5 py-2 pl-2.5 pr-1"
         >
           <SelectionMark isSelected={isInPackage} />
-          <DateBlock date={start} />
+          {hasDateBlock && <DateBlock date={start} />}
           <View className="flex-1">
             <AppText variant="bodyStrong" color={isInPackage ? 'foreground' : 'muted'}>
               {matchup}
             </AppText>
             <AppText variant="secondary" color="muted">
-              {details}
+              {hasDateBlock ? details : `${formatWeekdayDate(start)}\n${details}`}
             </AppText>
             <DisruptionLabel event={event} />
           </View>
@@ -74,9 +78,9 @@ export const PackageEventRow = memo(function PackageEventRow({
             isLabelHidden
             placeholder={hasMixedFaceValues(event) ? 'Varies' : 'Face'}
             selectTextOnFocus
-            value={getFaceValueText(event, eventDraft)}
+            value={getFaceValueText(event, eventEdit)}
             onChangeText={(faceValueText) => onEdit(event, { faceValueText })}
-            className={isFieldInline ? 'w-[31%]' : 'px-2.5 pb-2.5'}
+            className={isFieldInline ? 'w-[108px]' : 'px-2.5 pb-2.5'}
           />
         )}
       </View>

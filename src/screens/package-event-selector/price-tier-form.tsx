@@ -1,15 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
-import { AmountField } from '@/components/ui/amount-field';
+import { PriceField } from '@/components/price-fields';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { confirmDiscard } from '@/components/ui/confirm-sheet';
 import { FormField } from '@/components/ui/form-field';
 import { Sheet } from '@/components/ui/sheet';
+import { getAmountError } from '@/domain/draft-fields';
 import { formatCount } from '@/domain/labels';
 import type { EventWithTickets } from '@/domain/models';
 import type { PriceGroup } from '@/domain/seasons/package-presets';
-import { getAmountError } from '@/domain/tickets/draft-fields';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 
 export interface PriceTier {
   events: EventWithTickets[];
@@ -29,15 +30,11 @@ export function PriceTierForm({
   onSubmit,
 }: PriceTierFormProps): ReactElement {
   const [amountText, setAmountText] = useState('');
-  const [amountError, setAmountError] = useState<string>();
   const [selectedGroups, setSelectedGroups] = useState<PriceGroup[]>([]);
+  const { bindField, submitForm } = useFormSubmit({
+    amount: getAmountError(amountText, 'Enter the face value of one seat.'),
+  });
   const events = [...new Set(selectedGroups.flatMap((group) => group.events))];
-
-  function submitTier(): void {
-    const error = getAmountError(amountText, 'Enter the face value of one seat.');
-    setAmountError(error);
-    if (error === undefined) onSubmit({ events, faceValueText: amountText });
-  }
 
   function renderChip(group: PriceGroup): ReactElement {
     const isSelected = selectedGroups.includes(group);
@@ -64,18 +61,15 @@ export function PriceTierForm({
               : `Set for ${formatCount(events.length, 'game')}`
           }
           isDisabled={events.length === 0}
-          onPress={submitTier}
+          onPress={() => submitForm(() => onSubmit({ events, faceValueText: amountText }))}
         />
       }
     >
-      <AmountField
+      <PriceField
         label="Face value per seat"
         value={amountText}
-        error={amountError}
-        onChangeText={(text) => {
-          setAmountText(text);
-          setAmountError(undefined);
-        }}
+        onChangeText={setAmountText}
+        {...bindField('amount')}
       />
       <FormField label="For these games">
         <ChipGroup>{generalGroups.map(renderChip)}</ChipGroup>

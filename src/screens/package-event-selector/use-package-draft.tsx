@@ -7,7 +7,7 @@ import { getEventStart } from '@/domain/event-time';
 import type { EventWithTickets } from '@/domain/models';
 import {
   buildPackageChanges,
-  type EventDraft,
+  type PackageEventEdit,
   getFaceValueError,
   type PackageDraft,
   updatePackageDraft,
@@ -27,7 +27,7 @@ import { type PriceTier, PriceTierForm } from './price-tier-form';
 export interface PackageDraftEditor {
   draft: PackageDraft;
   /** The reference is stable. */
-  editEvent: (event: EventWithTickets, edit: EventDraft) => void;
+  editEvent: (event: EventWithTickets, edit: PackageEventEdit) => void;
   applyPreset: (preset: SelectionPreset, targetEvents: readonly EventWithTickets[]) => void;
   openPriceTierForm: () => Promise<void>;
   /** Saves and leaves the screen, unless a face value is invalid. */
@@ -44,7 +44,7 @@ export function usePackageDraft(events: readonly EventWithTickets[]): PackageDra
   const invalidEvent = events.find((event) => getFaceValueError(event, draft[event.id]) !== null);
   const disableDiscardGuard = useDiscardGuard(hasChanges || invalidEvent !== undefined);
 
-  const editEvent = useCallback((event: EventWithTickets, edit: EventDraft) => {
+  const editEvent = useCallback((event: EventWithTickets, edit: PackageEventEdit) => {
     setDraft((previousDraft) => updatePackageDraft(previousDraft, [event], () => edit));
   }, []);
 

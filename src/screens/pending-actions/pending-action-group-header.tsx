@@ -5,12 +5,9 @@ import { formatPendingActionCount, PENDING_ACTION_TEXTS } from '@/components/pen
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { formatCents } from '@/domain/money';
-import {
-  buildPayoutChanges,
-  type PendingActionGroup,
-  sumNetProceedsCents,
-} from '@/domain/seasons/pending-actions';
-import { useSaveChanges } from '@/hooks/use-save-changes';
+import { type PendingActionGroup, sumNetProceedsCents } from '@/domain/seasons/pending-actions';
+import { MARK_ATTENDED, MARK_PAYOUT_RECEIVED } from '@/domain/tickets/bulk-actions';
+import { useBulkAction } from '@/hooks/use-bulk-action';
 
 function formatGroupSubtitle({ kind, actions }: PendingActionGroup): string {
   switch (kind) {
@@ -28,12 +25,7 @@ function formatGroupSubtitle({ kind, actions }: PendingActionGroup): string {
 }
 
 export function PendingActionGroupHeader({ group }: { group: PendingActionGroup }): ReactElement {
-  const saveChanges = useSaveChanges();
-  const markAllPaid = (): Promise<boolean> =>
-    saveChanges(
-      { tickets: buildPayoutChanges(group.actions.flatMap(({ tickets }) => tickets)) },
-      'All payouts marked paid.',
-    );
+  const runBulkAction = useBulkAction(group.actions.flatMap(({ tickets }) => tickets));
 
   return (
     <View className="flex-row items-center gap-3 bg-background px-4 pb-2 pt-4">
@@ -46,7 +38,21 @@ export function PendingActionGroupHeader({ group }: { group: PendingActionGroup 
         </AppText>
       </View>
       {group.kind === 'payout' && (
-        <Button label="Mark all paid" isCompact className="max-w-[50%]" onPress={markAllPaid} />
+        <Button
+          label="Mark all paid"
+          isCompact
+          className="max-w-[50%]"
+          onPress={() => runBulkAction(MARK_PAYOUT_RECEIVED)}
+        />
+      )}
+      {group.kind === 'attendance' && group.actions.length > 1 && (
+        <Button
+          label="Went to all"
+          variant="secondary"
+          isCompact
+          className="max-w-[50%]"
+          onPress={() => runBulkAction(MARK_ATTENDED)}
+        />
       )}
     </View>
   );

@@ -43,6 +43,14 @@ it('brings an item back on Undo', async () => {
   expect(screen.getByRole('heading', { name: 'Did you go?' })).toBeOnTheScreen();
 });
 
+it('marks every past game attended at once', async () => {
+  const listTickets = await renderPendingActions(PAST_EVENT, PAST_EVENT);
+
+  await pressControl('Went to all');
+
+  expect(listTickets().map((ticket) => ticket.attended)).toEqual([true, true, true, true]);
+});
+
 it('marks every payout as received', async () => {
   const listTickets = await renderPendingActions(
     { tickets: [UNPAID_SALE] },

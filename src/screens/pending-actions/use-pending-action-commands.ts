@@ -1,16 +1,18 @@
 import { openFaceValueForm } from '@/components/ticket-forms/face-value-form';
 import { openPurchaseForm } from '@/components/ticket-forms/purchase-form';
-import { mapToChanges } from '@/domain/change-set';
-import type { Ticket } from '@/domain/models';
-import { markPayoutReceived, type PendingAction } from '@/domain/seasons/pending-actions';
-import { markAttended, markHeld, markUnused } from '@/domain/ticket-status';
-import { describeOutcome } from '@/domain/tickets/bulk-actions';
-import { useSaveChanges } from '@/hooks/use-save-changes';
+import type { PendingAction } from '@/domain/seasons/pending-actions';
+import {
+  CLEAR_SALE,
+  MARK_ATTENDED,
+  MARK_PAYOUT_RECEIVED,
+  MARK_UNUSED,
+} from '@/domain/tickets/bulk-actions';
+import { useBulkAction } from '@/hooks/use-bulk-action';
 
 interface PendingActionCommand {
   label: string;
   isPrimary?: boolean;
-  run: () => Promise<boolean>;
+  run: () => void;
 }
 
 /** Returns the commands that resolve a pending action. */
@@ -19,24 +21,18 @@ export function usePendingActionCommands({
   event,
   tickets,
 }: PendingAction): PendingActionCommand[] {
-  const saveChanges = useSaveChanges();
-  const updateTickets = (update: (ticket: Ticket) => Ticket, outcome: string): Promise<boolean> =>
-    saveChanges({ tickets: mapToChanges(tickets, update) }, describeOutcome(tickets, outcome));
+  const runBulkAction = useBulkAction(tickets);
 
   switch (kind) {
     case 'attendance':
       return [
-        { label: 'Unused', run: () => updateTickets(markUnused, 'marked unused') },
-        {
-          label: 'Went',
-          isPrimary: true,
-          run: () => updateTickets(markAttended, 'marked attended'),
-        },
+        { label: 'Unused', run: () => runBulkAction(MARK_UNUSED) },
+        { label: 'Went', isPrimary: true, run: () => runBulkAction(MARK_ATTENDED) },
       ];
     case 'disruptedSale':
-      return [{ label: 'Clear sale', run: () => updateTickets(markHeld, 'no longer sold') }];
+      return [{ label: 'Clear sale', run: () => runBulkAction(CLEAR_SALE) }];
     case 'payout':
-      return [{ label: 'Paid', run: () => updateTickets(markPayoutReceived, 'marked paid') }];
+      return [{ label: 'Paid', run: () => runBulkAction(MARK_PAYOUT_RECEIVED) }];
     case 'faceValue':
       return [{ label: 'Add price', run: () => openFaceValueForm([event.id]) }];
     case 'purchaseCost':

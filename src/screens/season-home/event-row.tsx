@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -62,15 +63,16 @@ function PurchasedEventContent({
 }
 
 function NotPurchasedEventContent({ event, opponentTeam }: EventContentProps): ReactElement {
+  // Only a home event needs the explanation, and without it a row fits on one line.
+  const reason = event.isHome && !event.isNeutralSite ? ', not mine' : '';
   return (
     <>
-      <DateBlock date={getEventStart(event)} isMuted />
+      <AppText variant="caption" color="muted" className="min-w-11">
+        {format(getEventStart(event), 'EEE d')}
+      </AppText>
       <View className="flex-1">
-        <AppText variant="label" color="muted">
-          {formatMatchup(event, opponentTeam)}
-        </AppText>
         <AppText variant="caption" color="muted">
-          {`${formatHomeAway(event)}, not in package`}
+          {`${formatMatchup(event, opponentTeam)} · ${formatHomeAway(event)}${reason}`}
         </AppText>
         <DisruptionLabel event={event} />
       </View>

@@ -20,7 +20,7 @@ jest.mock('@/domain/seasons/event-list', () => {
 
 const ROW_NAME = /^vs /;
 
-async function renderSeasonHome(events, season = {}) {
+async function renderSeasonHome(events, season = {}, handleRequest = undefined) {
   const seasonData = buildSeasonData({
     season,
     events: events.map((event) => ({ startsAt: FUTURE_START, ...event })),
@@ -28,7 +28,7 @@ async function renderSeasonHome(events, season = {}) {
   const params = { seasonId: seasonData.season.id };
   return {
     seasonData,
-    ...(await renderScreen(SeasonHomeScreen, { seasons: [seasonData], params })),
+    ...(await renderScreen(SeasonHomeScreen, { seasons: [seasonData], params, handleRequest })),
   };
 }
 
@@ -75,7 +75,8 @@ describe('rows', () => {
   it.each([
     [{ cancelled: true }, 'Cancelled'],
     [{ isPostponed: true, purchaseType: 'notPurchased' }, 'Postponed'],
-    [{ isHome: false, purchaseType: 'notPurchased' }, 'Away, not in package'],
+    [{ isHome: false, purchaseType: 'notPurchased' }, /^at .* · Away$/],
+    [{ purchaseType: 'notPurchased' }, /^vs .* · Home, not mine$/],
     [{ timeTbd: true }, 'Home · Time TBD'],
   ])('labels a game with %j as "%s"', async (event, expectedText) => {
     await renderSeasonHome([event]);
@@ -161,6 +162,16 @@ it('moves the team into the header once the summary scrolls away', async () => {
   });
 
   expect(screen.getByRole('heading', { name: 'Celtics' })).toBeOnTheScreen();
+});
+
+it('reports what a pull to refresh changed', async () => {
+  await renderSeasonHome([{}], {}, ({ url }) =>
+    url.endsWith('/import') ? { data: { addedCount: 1 } } : undefined,
+  );
+
+  await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+
+  expect(await screen.findByText('1 game added')).toBeOnTheScreen();
 });
 
 it('asks for a connection on pull to refresh while offline', async () => {

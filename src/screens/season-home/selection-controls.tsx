@@ -7,8 +7,9 @@ import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/overlay-store';
 import { formatCount } from '@/domain/labels';
 import type { EventWithTickets } from '@/domain/models';
-import { buildPayoutChanges, isPayoutPending } from '@/domain/seasons/pending-actions';
 import { isEventPurchased } from '@/domain/ticket-costs';
+import { isPayoutPending } from '@/domain/ticket-status';
+import { applyBulkAction, MARK_PAYOUT_RECEIVED } from '@/domain/tickets/bulk-actions';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 
 import type { EventSelection } from './use-event-selection';
@@ -50,7 +51,8 @@ export function SelectionActions({ selection }: { selection: EventSelection }): 
   const eventIds = selectedEvents.map((event) => event.id);
 
   async function markPayoutsReceived(): Promise<boolean> {
-    const changes = buildPayoutChanges(selectedEvents.flatMap((event) => event.tickets));
+    const unpaidTickets = selectedEvents.flatMap((event) => event.tickets.filter(isPayoutPending));
+    const { changes } = applyBulkAction(unpaidTickets, MARK_PAYOUT_RECEIVED);
     if (changes.length === 0) {
       showToast({ message: 'No payout is waiting for these games.', isError: true });
       return false;

@@ -23,7 +23,7 @@ export function GameSettings({
   const routeParams = { seasonId: season.id };
 
   async function changePreseason(includesPreseason: boolean): Promise<void> {
-    if (isRefreshing) return showToast({ message: 'The schedule is still updating' });
+    if (isRefreshing) return showToast({ message: 'The schedule is still updating.' });
     const change = { before: season, after: { ...season, includesPreseason } };
     if (await saveChanges({ seasons: [change] })) refreshSchedule();
   }

@@ -2,29 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { PackageCostField } from '@/components/package-cost-field';
+import { PackageCostField } from '@/components/price-fields';
 import { ScreenContainer, ScreenScrollView } from '@/components/screen-container';
 import { ScreenHeader } from '@/components/screen-header';
 import { SeatFields } from '@/components/seat-fields';
 import { TeamLogo } from '@/components/team-logo';
 import { Button } from '@/components/ui/button';
-import { RowGroup } from '@/components/ui/card';
-import { confirmAction } from '@/components/ui/confirm-sheet';
-import { ListRow, RowContent } from '@/components/ui/list-row';
+import { RowContent } from '@/components/ui/list-row';
 import { showToast } from '@/components/ui/overlay-store';
 import { SectionHeader } from '@/components/ui/section-header';
-import { formatCount, formatSeasonYear, formatSeatList } from '@/domain/labels';
+import { formatSeasonYear, formatSeatList } from '@/domain/labels';
 import type { SeasonData } from '@/domain/models';
 import { formatAmountInput } from '@/domain/money';
+import { getParseError } from '@/domain/parse-result';
 import { parsePackageCost, type SeatDraft } from '@/domain/schedule/season-draft';
 import { parseSeatList } from '@/domain/schedule/seat-list';
-import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { playSaveHaptic } from '@/lib/haptics';
-import type { RootScreenProps } from '@/navigation/routes';
-import { useAppActions } from '@/store/app-context';
 
+import { DeleteSeasonRow } from './delete-season-row';
 import { GameSettings } from './game-settings';
 import { useSeatChange } from './use-seat-change';
 
@@ -33,14 +31,12 @@ interface SettingsDraft extends SeatDraft {
 }
 
 export function SeasonSettingsForm({ seasonData }: { seasonData: SeasonData }): ReactElement {
-  const { season, team, events } = seasonData;
-  const navigation = useNavigation<RootScreenProps<'SeasonSettings'>['navigation']>();
-  const { deleteSeason } = useAppActions();
+  const { season, team } = seasonData;
+  const navigation = useNavigation();
   const saveChanges = useSaveChanges();
   const changeSeats = useSeatChange(seasonData);
   // Only edited fields are held here, so that the others follow changes made on another phone.
   const [edits, setEdits] = useState<Partial<SettingsDraft>>({});
-  const [isErrorVisible, setIsErrorVisible] = useState(false);
   const savedDraft: SettingsDraft = {
     section: season.section,
     row: season.row,
@@ -49,16 +45,19 @@ export function SeasonSettingsForm({ seasonData }: { seasonData: SeasonData }): 
   };
   const draft = { ...savedDraft, ...edits };
   const disableDiscardGuard = useDiscardGuard(JSON.stringify(draft) !== JSON.stringify(savedDraft));
-  const seasonYear = formatSeasonYear(season);
+  const seatList = parseSeatList(draft.seatsText);
+  const packageCost = parsePackageCost(draft.packageCostText);
+  const form = useFormSubmit({
+    seats: getParseError(seatList),
+    packageCost: getParseError(packageCost),
+  });
 
   function updateDraft(changes: Partial<SettingsDraft>): void {
     setEdits((current) => ({ ...current, ...changes }));
   }
 
-  const save = useAsyncAction(async () => {
-    const seatList = parseSeatList(draft.seatsText);
-    const packageCost = parsePackageCost(draft.packageCostText);
-    if (!seatList.isValid || !packageCost.isValid) return setIsErrorVisible(true);
+  async function saveSeason(): Promise<void> {
+    if (!seatList.isValid || !packageCost.isValid) return;
 
     const hasNewSeats = formatSeatList(seatList.value) !== savedDraft.seatsText;
     if (hasNewSeats && !(await changeSeats(seatList.value))) return;
@@ -69,35 +68,26 @@ export function SeasonSettingsForm({ seasonData }: { seasonData: SeasonData }): 
       packageCostCents: packageCost.value,
     };
     // Undo cannot bring a removed seat back, so a seat change does not offer it.
-    const undoMessage = hasNewSeats ? undefined : 'Season saved';
+    const undoMessage = hasNewSeats ? undefined : 'Season saved.';
     if (!(await saveChanges({ seasons: [{ before: season, after }] }, undoMessage))) return;
     if (hasNewSeats) {
       playSaveHaptic();
-      showToast({ message: 'Seats updated' });
+      showToast({ message: 'Seats updated.' });
     }
     disableDiscardGuard();
     navigation.goBack();
-  });
-
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: `Delete the ${seasonYear} ${team.shortName} season?`,
-      message: `This deletes its ${formatCount(events.length, 'game')}, with every ticket, sale, shared link and reminder. It can’t be undone.`,
-      confirmLabel: 'Delete season',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    disableDiscardGuard();
-    navigation.popToTop();
-    await deleteSeason(season.id);
-    showToast({ message: 'Season deleted' });
-  });
+  }
 
   return (
     <ScreenContainer
       header={<ScreenHeader title="Season Settings" />}
       footer={
-        <Button label="Save" onPress={save.run} isLoading={save.isPending} className="flex-1" />
+        <Button
+          label="Save"
+          onPress={() => form.submitForm(saveSeason)}
+          isLoading={form.isSubmitting}
+          className="flex-1"
+        />
       }
     >
       <ScreenScrollView>
@@ -105,31 +95,18 @@ export function SeasonSettingsForm({ seasonData }: { seasonData: SeasonData }): 
           <RowContent
             leading={<TeamLogo team={team} />}
             title={team.name}
-            subtitle={`${season.league} · ${seasonYear}`}
+            subtitle={`${season.league} · ${formatSeasonYear(season)}`}
           />
         </View>
-        <SeatFields
-          draft={draft}
-          onChange={updateDraft}
-          isErrorVisible={isErrorVisible}
-          onInvalid={() => setIsErrorVisible(true)}
-        />
+        <SeatFields draft={draft} onChange={updateDraft} form={form} />
         <PackageCostField
           value={draft.packageCostText}
           onChangeText={(packageCostText) => updateDraft({ packageCostText })}
-          isErrorVisible={isErrorVisible}
+          {...form.bindField('packageCost')}
         />
         <SectionHeader title="Games" isSubtle />
         <GameSettings seasonData={seasonData} />
-        <RowGroup>
-          <ListRow
-            icon="trash"
-            tone="error"
-            title="Delete season"
-            trailing={null}
-            onPress={deletion.run}
-          />
-        </RowGroup>
+        <DeleteSeasonRow seasonData={seasonData} onConfirm={disableDiscardGuard} />
       </ScreenScrollView>
     </ScreenContainer>
   );

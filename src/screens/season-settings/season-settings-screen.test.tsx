@@ -51,7 +51,7 @@ it('needs a connection to change seats, and keeps what was typed', async () => {
 
   await pressControl('Save');
 
-  expect(screen.getByText('Connect to change your seats')).toBeOnTheScreen();
+  expect(screen.getByText('Connect to change your seats.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Seat numbers')).toHaveDisplayValue('7-9');
 });
 
@@ -61,7 +61,7 @@ it('removes a seat without records at once', async () => {
 
   await pressControl('Save');
 
-  expect(await screen.findByText('Seats updated')).toBeOnTheScreen();
+  expect(await screen.findByText('Seats updated.')).toBeOnTheScreen();
   expect(writtenBodies).toEqual([{ seatList: { seats: ['8'], expectedSoldTicketIds: [] } }]);
 });
 

@@ -31,7 +31,7 @@ export function useSeatChange(seasonData: SeasonData): (seats: string[]) => Prom
 
   return async (seats) => {
     if (!state.getState().isOnline) {
-      showToast({ message: 'Connect to change your seats', isError: true });
+      showToast({ message: 'Connect to change your seats.', isError: true });
       return false;
     }
     const removal = getSeatRemoval(seasonData, seats);

@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 import { SectionHeader } from '@/components/ui/section-header';
 import { findNextEvent } from '@/domain/seasons/next-event';
 import { listPendingActionGroups } from '@/domain/seasons/pending-actions';
+import { sortSeasonsByProximity } from '@/domain/seasons/season-order';
 import { formatSeasonSubtitle } from '@/domain/seasons/season-summary';
 import { useNow } from '@/hooks/use-now';
 import { useAppState } from '@/store/app-context';
@@ -31,9 +32,11 @@ function SeasonListHeader(): ReactElement {
 
 export function SeasonList(): ReactElement {
   const seasons = useAppState((state) => state.data.seasons);
+  const now = useNow();
+  const sortedSeasons = useMemo(() => sortSeasonsByProximity(seasons, now), [seasons, now]);
   return (
     <FlatList
-      data={seasons}
+      data={sortedSeasons}
       keyExtractor={({ season }) => season.id}
       initialNumToRender={INITIAL_CARD_COUNT}
       contentContainerClassName="px-4 pb-6"

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FeesField, PriceField } from '@/components/price-fields';
 import { PlatformPicker } from '@/components/ticket-forms/platform-picker';
-import { FeesField, PriceField } from '@/components/ticket-forms/price-field';
-import type { FormSubmit } from '@/components/ticket-forms/use-form-submit';
 import { Banner } from '@/components/ui/banner';
 import { formatCents } from '@/domain/money';
-import { getFeesText, selectPlatform } from '@/domain/tickets/platform-fees';
+import { getFeesText, isFeeUnknown, selectPlatform } from '@/domain/tickets/platform-fees';
 import type { TicketAmountField } from '@/domain/tickets/ticket-draft';
 import {
   getRelistPriceCents,
@@ -14,17 +13,28 @@ import {
   setDraftSoldPrice,
   setDraftStatus,
 } from '@/domain/tickets/ticket-draft-transitions';
+import type { FormSubmit } from '@/hooks/use-form-submit';
 import { useAppState } from '@/store/app-context';
 
 import type { TicketDraftProps } from './use-ticket-draft';
 
-interface PriceFieldsProps extends TicketDraftProps {
-  bindField: FormSubmit<TicketAmountField>['bindField'];
-}
+type PriceFieldsProps = TicketDraftProps &
+  Pick<FormSubmit<TicketAmountField>, 'bindField' | 'focusField'>;
 
-export function PriceFields({ draft, onChange, bindField }: PriceFieldsProps): ReactElement {
+export function PriceFields({
+  draft,
+  onChange,
+  bindField,
+  focusField,
+}: PriceFieldsProps): ReactElement {
   const seasons = useAppState((state) => state.data.seasons);
   const relistPriceCents = getRelistPriceCents(draft);
+  const changePlatform = (platform: string | null): void => {
+    const changes = selectPlatform(seasons, platform);
+    onChange(changes);
+    if (draft.soldPriceText !== '' && isFeeUnknown({ ...draft, ...changes })) focusField('fees');
+  };
+
   return (
     <>
       <View className="flex-row gap-3">
@@ -67,10 +77,7 @@ export function PriceFields({ draft, onChange, bindField }: PriceFieldsProps): R
           action={{ label: 'Relist', onPress: () => onChange(setDraftStatus(draft, 'listed')) }}
         />
       )}
-      <PlatformPicker
-        platform={draft.platform}
-        onChange={(platform) => onChange(selectPlatform(seasons, platform))}
-      />
+      <PlatformPicker platform={draft.platform} onChange={changePlatform} />
     </>
   );
 }

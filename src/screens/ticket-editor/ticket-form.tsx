@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { DisruptionBanner } from '@/components/disruption-banner';
+import { PurchaseCostField } from '@/components/price-fields';
 import { ScreenContainer, ScreenScrollView } from '@/components/screen-container';
 import { ScreenHeader } from '@/components/screen-header';
-import { PurchaseCostField } from '@/components/ticket-forms/price-field';
 import { SaleSummary } from '@/components/ticket-forms/sale-summary';
-import { useFormSubmit } from '@/components/ticket-forms/use-form-submit';
 import { useSaveTickets } from '@/components/ticket-forms/use-save-tickets';
 import { Button } from '@/components/ui/button';
 import { findOpponentTeam, formatMatchup } from '@/domain/labels';
@@ -18,6 +17,7 @@ import {
   validateTicketDraft,
 } from '@/domain/tickets/ticket-draft';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useAppState } from '@/store/app-context';
 
 import { DeleteTicketButton } from './delete-ticket-button';
@@ -99,7 +99,7 @@ export function TicketForm({
         )}
         <StatusControl {...{ draft, onChange, focusField }} />
         <SaleSummary preview={previewChanges(seasonData, changeSet)} />
-        <PriceFields {...{ draft, onChange, bindField }} />
+        <PriceFields {...{ draft, onChange, bindField, focusField }} />
         <RecipientFields {...{ draft, onChange, originalTicket }} />
         <DetailRows {...{ event, draft, onChange }} isAttended={editedTicket.attended} />
       </ScreenScrollView>

@@ -10,12 +10,9 @@ function getDistanceFromNowMs({ events }: SeasonData, now: Date): number {
   return Math.max(untilStartMs, sinceEndMs, 0);
 }
 
-/** Returns the first season in progress, or else the one that is nearest in time. */
-export function findDefaultSeason(
-  seasons: readonly SeasonData[],
-  now: Date,
-): SeasonData | undefined {
+/** Puts seasons in progress first, then the others by how near in time they start or ended. */
+export function sortSeasonsByProximity(seasons: readonly SeasonData[], now: Date): SeasonData[] {
   return [...seasons].sort(
     (left, right) => getDistanceFromNowMs(left, now) - getDistanceFromNowMs(right, now),
-  )[0];
+  );
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { type FieldErrors, findInvalidField } from '@/domain/tickets/draft-fields';
-import { useAsyncAction } from '@/hooks/use-async-action';
+import { type FieldErrors, findInvalidField } from '@/domain/draft-fields';
+
+import { useAsyncAction } from './use-async-action';
 
 export interface FieldBinding {
   ref: (input: TextInput | null) => void;
@@ -15,6 +16,7 @@ export interface FormSubmit<Field extends string> {
   focusField: (field: Field) => void;
   /** Runs `save` if there are no errors, and otherwise focuses the first invalid field. */
   submitForm: (save: () => Promise<unknown> | void) => void;
+  isSubmitting: boolean;
 }
 
 export function useFormSubmit<Field extends string>(errors: FieldErrors<Field>): FormSubmit<Field> {
@@ -29,6 +31,7 @@ export function useFormSubmit<Field extends string>(errors: FieldErrors<Field>):
       error: hasSubmitted ? errors[field] : undefined,
     }),
     focusField,
+    isSubmitting: saveAction.isPending,
     submitForm: (save) => {
       const invalidField = findInvalidField(errors);
       setHasSubmitted(invalidField !== undefined);

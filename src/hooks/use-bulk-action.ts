@@ -1,7 +1,8 @@
 import { showToast } from '@/components/ui/overlay-store';
 import type { Ticket } from '@/domain/models';
 import { applyBulkAction, type BulkAction } from '@/domain/tickets/bulk-actions';
-import { useSaveChanges } from '@/hooks/use-save-changes';
+
+import { useSaveChanges } from './use-save-changes';
 
 /** Returns a function that applies `action` to `tickets` and reports what it changed and skipped. */
 export function useBulkAction(tickets: readonly Ticket[]): (action: BulkAction) => void {

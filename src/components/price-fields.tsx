@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { AmountField } from '@/components/ui/amount-field';
-import { getAmountError } from '@/domain/tickets/draft-fields';
+import { getAmountError } from '@/domain/draft-fields';
 import { formatFeesLabel } from '@/domain/tickets/platform-fees';
+
+import { AmountField } from './ui/amount-field';
 
 type PriceFieldProps = ComponentProps<typeof AmountField> & { value: string };
 type LabeledFieldProps = Omit<PriceFieldProps, 'label'>;
@@ -21,6 +22,16 @@ export function FeesField({
       label={formatFeesLabel(soldPriceText, fieldProps.value)}
       aria-label="Fees"
       selectTextOnFocus
+      {...fieldProps}
+    />
+  );
+}
+
+export function PackageCostField(fieldProps: LabeledFieldProps): ReactElement {
+  return (
+    <PriceField
+      label="Package cost, all seats"
+      hint="Got a refund or credit? Lower this amount. For a parking pass, add a second season."
       {...fieldProps}
     />
   );

@@ -1,4 +1,4 @@
-import { parseAmountCents } from '../money';
+import { parseAmountCents } from './money';
 
 /** The user-facing message of each invalid field. */
 export type FieldErrors<Field extends string = string> = Partial<Record<Field, string>>;

@@ -21,12 +21,3 @@ export async function importUpcomingSeason(api, overrides = {}) {
     awayEvents: events.filter((event) => !event.isHome),
   };
 }
-
-/** Finds a control by its exact name, or by a pattern. */
-export function getControl(page, name, role = 'button') {
-  return page.getByRole(role, { name, exact: true });
-}
-
-export function typeKeys(page, fieldName, text) {
-  return getControl(page, fieldName, 'textbox').pressSequentially(text);
-}
