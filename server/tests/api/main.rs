@@ -2,6 +2,7 @@
 
 mod all_routes;
 mod auth;
+mod database;
 mod errors;
 mod events;
 mod generated_files;
