@@ -109,7 +109,7 @@ async fn sign_in_with_password(
     Json(request): Json<PasswordRequest>,
 ) -> ApiResult<Json<SignInResponse>> {
     let create_refusal =
-        || ApiError::invalid_field("password", "That e-mail and password don't match.");
+        || ApiError::invalid_field("password", "That e-mail and password don’t match.");
     let email = parse_email(&request.email)?;
     let email_hash = state.keys.hash_email(&email);
     let rate_limit = RateLimit::for_password_failures(&email_hash);

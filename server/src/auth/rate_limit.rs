@@ -38,7 +38,7 @@ impl<'a> RateLimit<'a> {
             subject: email_hash,
             max_attempt_count: 10,
             window_hours: 24,
-            message: "That's 10 wrong codes in a day. Use your password, or try again tomorrow.",
+            message: "That’s 10 wrong codes in a day. Use your password, or try again tomorrow.",
         }
     }
 
@@ -48,7 +48,7 @@ impl<'a> RateLimit<'a> {
             subject: email_hash,
             max_attempt_count: 10,
             window_hours: 1,
-            message: "That's 10 wrong passwords in an hour. Sign in with a code, or try again later.",
+            message: "That’s 10 wrong passwords in an hour. Sign in with a code, or try again later.",
         }
     }
 
@@ -58,7 +58,7 @@ impl<'a> RateLimit<'a> {
             subject: &[],
             max_attempt_count: hourly_limit,
             window_hours: 1,
-            message: "We can't send more codes this hour. Use your password, or try again later.",
+            message: "We can’t send more codes this hour. Use your password, or try again later.",
         }
     }
 

@@ -13,7 +13,7 @@ use crate::sync::batch::{BatchItem, ItemReport, apply_items, list_parsed_edits};
 use crate::sync::merge::MergeReport;
 use crate::sync::transaction::WriteTransaction;
 use crate::sync::working_set::WorkingSet;
-use crate::teams::catalog::find_team;
+use crate::teams::catalog::validate_team_id;
 use crate::tickets::queries::{clear_future_attendance, save_tickets};
 use crate::validation::{validate_amount, validate_field, validate_required_text, validate_text};
 
@@ -59,7 +59,7 @@ fn apply_edit(
         None => factory.create_event(id, edit)?,
     };
     if edit.schedule.is_some() && !event.manual {
-        let message = "This game follows the team's schedule, so its details can't be changed.";
+        let message = "This game follows the team’s schedule, so its details can’t be changed.";
         return Err(ApiError::invalid_field("schedule", message));
     }
     let mut report = MergeReport::default();
@@ -79,18 +79,16 @@ fn validate_creation(creation: &EventCreation) -> ApiResult<()> {
 fn validate_schedule(group: &ScheduleGroup) -> ApiResult<()> {
     validate_required_text("opponent", &group.opponent)?;
     validate_text("venue", group.venue.as_ref())?;
-    validate_field(
-        "opponentTeamId",
-        group
-            .opponent_team_id
-            .as_deref()
-            .is_none_or(|id| find_team(id).is_some()),
-        "must be in the team catalog",
-    )?;
+    if let Some(team_id) = &group.opponent_team_id {
+        validate_team_id("opponentTeamId", team_id)?;
+    }
     validate_field(
         "startsAt",
         !group.time_tbd || group.starts_at.time() == NaiveTime::MIN,
-        "must be 00:00 UTC when timeTbd is true",
+        &format!(
+            "must be 00:00 UTC when timeTbd is true, got {}",
+            group.starts_at
+        ),
     )
 }
 

@@ -96,7 +96,7 @@ async fn delete_event(
     if !event.manual {
         return Err(ApiError::invalid_field(
             "manual",
-            "An imported game can't be deleted.",
+            "An imported game can’t be deleted.",
         ));
     }
     let tickets = list_event_tickets(&mut transaction, session.account_id, &[id]).await?;

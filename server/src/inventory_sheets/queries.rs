@@ -10,7 +10,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::events::model::PurchaseType;
 use crate::share_links::model::{RowFilter, SheetColumn};
 use crate::share_links::slug::is_valid_slug;
-use crate::teams::catalog::find_team;
+use crate::teams::catalog::{find_team, get_team};
 
 async fn list_tickets(pool: &PgPool, season_id: Uuid) -> sqlx::Result<Vec<SourceTicket>> {
     sqlx::query_as!(
@@ -84,11 +84,8 @@ pub async fn load_source(pool: &PgPool, slug: &str) -> ApiResult<(SourceSeason, 
     .await?
     .ok_or(ApiError::LinkInactive)?;
 
-    let team = find_team(&link.team_id).ok_or_else(|| {
-        ApiError::internal(format!("team_id {} is not in the catalog", link.team_id))
-    })?;
     let season = SourceSeason {
-        team: team.clone(),
+        team: get_team(&link.team_id)?.clone(),
         year: link.year,
         section: link.section,
         row: link.row,

@@ -7,7 +7,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::import::{get_season_team, import_schedule};
+use super::import::import_schedule;
 use super::model::{ImportSummary, SourceSchedule};
 use crate::auth::session::Session;
 use crate::error::{ApiError, ApiResult};
@@ -17,6 +17,7 @@ use crate::seasons::model::NewSeason;
 use crate::seasons::queries::find_season;
 use crate::state::AppState;
 use crate::sync::transaction::WriteTransaction;
+use crate::teams::catalog::get_team;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(import_season))
@@ -69,7 +70,7 @@ async fn fetch_schedule(
         find_season(&mut *state.pool.acquire().await?, account_id, season_id).await?;
     let (team, year, includes_preseason) = match (stored_season, new_season) {
         (Some(season), _) => (
-            get_season_team(&season.team_id)?,
+            get_team(&season.team_id)?,
             season.year,
             season.includes_preseason,
         ),

@@ -15,15 +15,8 @@ use crate::seasons::queries::find_season;
 use crate::sync::model::EntityType;
 use crate::sync::tombstones::insert_tombstones;
 use crate::sync::transaction::WriteTransaction;
-use crate::teams::catalog::find_team;
-use crate::teams::model::Team;
 use crate::tickets::model::Ticket;
 use crate::tickets::queries::{clear_future_attendance, insert_tickets};
-
-pub fn get_season_team(team_id: &str) -> ApiResult<&'static Team> {
-    find_team(team_id)
-        .ok_or_else(|| ApiError::internal(format!("team_id {team_id} is not in the catalog")))
-}
 
 /// Commits `transaction` if the import changes anything, and otherwise rolls it back.
 pub async fn import_schedule(

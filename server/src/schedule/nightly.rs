@@ -2,11 +2,12 @@
 
 use uuid::Uuid;
 
-use super::import::{get_season_team, import_schedule};
+use super::import::import_schedule;
 use super::model::SourceSchedule;
 use crate::error::ApiResult;
 use crate::state::AppState;
 use crate::sync::transaction::WriteTransaction;
+use crate::teams::catalog::get_team;
 
 /// Postseason games are listed up to several weeks after a team's last known game.
 const ACTIVE_DAYS_AFTER_LAST_GAME: i32 = 30;
@@ -51,7 +52,7 @@ pub async fn reimport_active_seasons(state: AppState) -> ApiResult<()> {
 
 /// `seasons` must be non-empty and share one team and year.
 async fn reimport_team_seasons(state: &AppState, seasons: &[ActiveSeason]) -> ApiResult<()> {
-    let team = get_season_team(&seasons[0].team_id)?;
+    let team = get_team(&seasons[0].team_id)?;
     let includes_preseason = seasons.iter().any(|season| season.includes_preseason);
     let schedule = state
         .schedule_source

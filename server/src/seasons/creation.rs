@@ -11,7 +11,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::limits::{MAX_SEASONS_PER_ACCOUNT, MAX_SEATS_PER_SEASON};
 use crate::sync::tombstones::find_unavailable_ids;
 use crate::sync::transaction::WriteTransaction;
-use crate::teams::catalog::find_team;
+use crate::teams::catalog::validate_team_id;
 use crate::teams::model::Team;
 use crate::validation::{
     validate_amount, validate_field, validate_range, validate_required_text, validate_text,
@@ -26,8 +26,7 @@ pub fn validate_new_season(season: &NewSeason) -> ApiResult<&'static Team> {
     validate_seats(&season.seats)?;
     validate_amount("packageCostCents", season.package_cost_cents)?;
     validate_amount("faceValueCents", season.face_value_cents)?;
-    find_team(&season.team_id)
-        .ok_or_else(|| ApiError::invalid_field("teamId", "teamId must be in the team catalog"))
+    validate_team_id("teamId", &season.team_id)
 }
 
 pub(super) fn validate_seats(seats: &[String]) -> ApiResult<()> {

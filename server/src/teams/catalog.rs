@@ -6,6 +6,8 @@ use std::sync::LazyLock;
 use serde::Deserialize;
 
 use super::model::{League, Team};
+use crate::error::{ApiError, ApiResult};
+use crate::limits::MAX_TEXT_LENGTH;
 
 static TEAMS_BY_ID: LazyLock<BTreeMap<String, Team>> = LazyLock::new(|| {
     csv::Reader::from_reader(include_bytes!("../../data/teams.csv").as_slice())
@@ -48,6 +50,19 @@ pub fn format_team_id(league: League, source_id: &str) -> String {
 
 pub fn find_team(id: &str) -> Option<&'static Team> {
     TEAMS_BY_ID.get(id)
+}
+
+/// Returns the team of a stored season.
+pub fn get_team(id: &str) -> ApiResult<&'static Team> {
+    find_team(id).ok_or_else(|| ApiError::internal(format!("team_id {id} is not in the catalog")))
+}
+
+/// Returns the team that a request names in `field`.
+pub fn validate_team_id(field: &str, id: &str) -> ApiResult<&'static Team> {
+    find_team(id).ok_or_else(|| {
+        let message = format!("{field} must be in the team catalog, got {id:.MAX_TEXT_LENGTH$}");
+        ApiError::invalid_field(field, message)
+    })
 }
 
 /// Returns the teams of `league`, sorted by name.

@@ -22,7 +22,6 @@ use crate::sync::merge::MergeReport;
 use crate::sync::tombstones::find_unavailable_ids;
 use crate::sync::transaction::WriteTransaction;
 use crate::sync::working_set::WorkingSet;
-use crate::validation::validate_field;
 
 pub async fn apply_ticket_edits(
     pool: &PgPool,
@@ -118,11 +117,10 @@ impl TicketEditor {
             .and_then(|event| self.creation.seasons.get(&event.season_id))
             .filter(|_| !self.creation.unavailable_ids.contains(&id))
             .ok_or(ApiError::NotFound)?;
-        validate_field(
-            "seat",
-            season.seats.contains(&creation.seat),
-            "must be one of the season's seats",
-        )?;
+        if !season.seats.contains(&creation.seat) {
+            let message = format!("Seat {} is no longer in this season.", creation.seat);
+            return Err(ApiError::invalid_field("seat", message));
+        }
         Ok(Ticket::new(
             id,
             creation.event_id,
@@ -141,7 +139,7 @@ impl TicketEditor {
         }
         Err(ApiError::invalid_field(
             "attended",
-            "This game hasn't started yet.",
+            "This game hasn’t started yet.",
         ))
     }
 }
