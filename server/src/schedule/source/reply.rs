@@ -1,6 +1,6 @@
 //! Converts the source's replies to games.
 
-use chrono::{DateTime, NaiveDateTime, NaiveTime, Utc};
+use chrono::{DateTime, Datelike, NaiveDateTime, NaiveTime, SubsecRound, Utc};
 use chrono_tz::America::New_York;
 use serde::Deserialize;
 
@@ -10,6 +10,7 @@ use crate::limits::{MAX_NOTE_LENGTH, MAX_TEXT_LENGTH};
 use crate::schedule::model::{GameDetails, SourceGame};
 use crate::teams::catalog::{find_team, format_team_id};
 use crate::teams::model::Team;
+use crate::validation::SUPPORTED_YEARS;
 
 const UNKNOWN_OPPONENT_NAME: &str = "TBD";
 
@@ -125,7 +126,10 @@ pub fn parse_reply(
 ) -> Result<TypeListing, SourceError> {
     let mut reply: Reply = serde_json::from_slice(body)?;
     if let Some(served) = reply.requested_season
-        && (served.year != source_year || served.r#type.is_some_and(|t| t != season_type as i32))
+        && (served.year != source_year
+            || served
+                .r#type
+                .is_some_and(|number| number != season_type as i32))
     {
         reply.events.clear();
     }
@@ -152,6 +156,11 @@ fn convert_event(
     team: &Team,
     game_type: GameType,
 ) -> Result<GameDetails, String> {
+    if sanitize_text(&event.id, MAX_TEXT_LENGTH).as_ref() != Some(&event.id) {
+        return Err(format!(
+            "id must be 1 to {MAX_TEXT_LENGTH} printable characters"
+        ));
+    }
     let competition = event
         .competitions
         .into_iter()
@@ -209,9 +218,16 @@ fn parse_start(date: &str, time_tbd: bool) -> Result<DateTime<Utc>, String> {
     let start = NaiveDateTime::parse_from_str(date, "%Y-%m-%dT%H:%MZ")
         .map(|start| start.and_utc())
         .or_else(|_| date.parse())
-        .map_err(|_| format!("date must be an ISO 8601 timestamp, got {date:?}"))?;
+        .ok()
+        .filter(|start| SUPPORTED_YEARS.contains(&start.year()))
+        .ok_or_else(|| {
+            format!(
+                "date must be an ISO 8601 timestamp in the years {SUPPORTED_YEARS:?}, got {date:?}"
+            )
+        })?;
     if !time_tbd {
-        return Ok(start);
+        // At the stored precision, so that a re-import finds no change.
+        return Ok(start.trunc_subsecs(3));
     }
     let eastern_date = start.with_timezone(&New_York).date_naive();
     Ok(eastern_date.and_time(NaiveTime::MIN).and_utc())

@@ -149,6 +149,31 @@ fn rejects_a_game_between_two_other_teams() {
 }
 
 #[test]
+fn rejects_a_game_that_the_database_cannot_store() {
+    for (id, date) in [
+        ("1\0", "2026-07-19T23:20Z"),
+        (&"1".repeat(5000), "2026-07-19T23:20Z"),
+        ("1", "-9999-07-19T23:20Z"),
+    ] {
+        let row = build_row(id, date, SCHEDULED, "");
+
+        let result = parse_json(&json!({ "events": [row] }), SeasonType::Regular);
+
+        assert!(
+            matches!(result, Err(SourceError::InvalidGame { .. })),
+            "{date}"
+        );
+    }
+}
+
+#[test]
+fn truncates_a_start_to_the_stored_precision() {
+    let row = build_row("1", "2026-07-19T23:20:00.0009Z", SCHEDULED, "");
+
+    assert_eq!(parse_details(row), parse_details(build_scheduled_row()));
+}
+
+#[test]
 fn reply_for_another_year_or_type_has_no_rows() {
     for served in [
         json!({ "year": 2025, "type": 2 }),
