@@ -10,13 +10,15 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::editor::apply_event_edits;
-use super::model::{EventBatchItem, EventEdit};
+use super::model::EventEdit;
 use super::queries::find_events;
 use crate::auth::session::Session;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::extract::{Json, Path};
 use crate::state::AppState;
-use crate::sync::batch::{BatchItem, BatchResponse, into_single_result, parse_batch};
+use crate::sync::batch::{
+    BatchItem, BatchResponse, build_items_schema, into_single_result, parse_batch,
+};
 use crate::sync::model::{DeleteRequest, EditResult, EntityType};
 use crate::sync::tombstones::insert_tombstones;
 use crate::sync::transaction::WriteTransaction;
@@ -32,7 +34,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 #[derive(Deserialize, ToSchema)]
 #[serde(deny_unknown_fields)]
 struct EventBatch {
-    #[schema(value_type = Vec<EventBatchItem>, max_items = 500)]
+    #[schema(schema_with = build_items_schema::<EventEdit>)]
     items: Vec<Box<RawValue>>,
 }
 

@@ -1,12 +1,16 @@
 //! Batches of edits. A single-row `PUT` is a batch of one item.
 
+use std::any::type_name;
 use std::collections::{BTreeMap, HashSet};
 
 use serde::Serialize;
 use serde::de::DeserializeOwned;
 use serde::de::value::MapDeserializer;
 use serde_json::value::RawValue;
-use utoipa::ToSchema;
+use utoipa::openapi::{
+    Array, ArrayBuilder, KnownFormat, ObjectBuilder, RefOr, Schema, SchemaFormat, Type,
+};
+use utoipa::{PartialSchema, ToSchema};
 use uuid::Uuid;
 
 use super::merge::MergeReport;
@@ -31,6 +35,21 @@ pub struct ItemReport {
 #[derive(Serialize, ToSchema)]
 pub struct BatchResponse {
     results: Vec<EditResult>,
+}
+
+/// Returns the schema of a batch's `items`, each an `Edit` with an `id`. A derived schema would add
+/// the `id` through `allOf`, which no item satisfies when `Edit` refuses unknown keys.
+pub fn build_items_schema<Edit: PartialSchema>() -> Array {
+    let RefOr::T(Schema::Object(edit)) = Edit::schema() else {
+        panic!("{} must have an object schema", type_name::<Edit>());
+    };
+    let id = ObjectBuilder::new()
+        .schema_type(Type::String)
+        .format(Some(SchemaFormat::KnownFormat(KnownFormat::Uuid)));
+    ArrayBuilder::new()
+        .items(ObjectBuilder::from(edit).property("id", id).required("id"))
+        .max_items(Some(MAX_BATCH_ITEM_COUNT))
+        .build()
 }
 
 /// Parses each item on its own, so that a malformed one does not discard the rest.

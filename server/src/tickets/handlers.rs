@@ -11,13 +11,15 @@ use uuid::Uuid;
 
 use super::deletion::delete_tickets;
 use super::editor::apply_ticket_edits;
-use super::model::{TicketBatchItem, TicketEdit};
+use super::model::TicketEdit;
 use super::queries::find_tickets;
 use crate::auth::session::Session;
 use crate::error::{ApiResult, ErrorBody};
 use crate::extract::{Json, Path};
 use crate::state::AppState;
-use crate::sync::batch::{BatchItem, BatchResponse, into_single_result, parse_batch};
+use crate::sync::batch::{
+    BatchItem, BatchResponse, build_items_schema, into_single_result, parse_batch,
+};
 use crate::sync::model::{DeleteRequest, EditResult};
 use crate::sync::transaction::WriteTransaction;
 
@@ -30,7 +32,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 #[derive(Deserialize, ToSchema)]
 #[serde(deny_unknown_fields)]
 struct TicketBatch {
-    #[schema(value_type = Vec<TicketBatchItem>, max_items = 500)]
+    #[schema(schema_with = build_items_schema::<TicketEdit>)]
     items: Vec<Box<RawValue>>,
 }
 
