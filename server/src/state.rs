@@ -5,7 +5,7 @@ use std::sync::Arc;
 use sqlx::PgPool;
 
 use crate::auth::keys::Keys;
-use crate::auth::mailer::Mailer;
+use crate::auth::mailer::{Mailer, SEND_TIMEOUT};
 use crate::config::{Config, ConfigError};
 use crate::schedule::source::{SOURCE_TIMEOUT, ScheduleSource};
 use crate::sync::notifications::ChangeNotifier;
@@ -25,7 +25,7 @@ impl AppState {
         Ok(Self {
             pool,
             keys: Arc::new(Keys::new(&config.jwt_secret)?),
-            mailer: Arc::new(Mailer::new(&config)?),
+            mailer: Arc::new(Mailer::new(&config, SEND_TIMEOUT)?),
             change_notifier: Arc::default(),
             schedule_source: ScheduleSource::new(&config, SOURCE_TIMEOUT)?,
             config: Arc::new(config),

@@ -11,7 +11,7 @@ use crate::config::{Config, ConfigError};
 use crate::error::{ApiError, ApiResult};
 
 /// lettre's own timeout does not fire on a server that accepts the connection and stays silent.
-const SEND_TIMEOUT: Duration = Duration::from_secs(10);
+pub const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 
 #[derive(Template)]
 #[template(path = "code_email.txt")]
@@ -30,10 +30,11 @@ struct HtmlBody<'a> {
 pub struct Mailer {
     transport: AsyncSmtpTransport<Tokio1Executor>,
     sender: Mailbox,
+    timeout: Duration,
 }
 
 impl Mailer {
-    pub fn new(config: &Config) -> Result<Self, ConfigError> {
+    pub fn new(config: &Config, timeout: Duration) -> Result<Self, ConfigError> {
         let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(&config.smtp_url)
             .map_err(|error| ConfigError::Invalid {
                 name: "SMTP_URL",
@@ -43,15 +44,16 @@ impl Mailer {
         Ok(Self {
             transport,
             sender: config.mail_from.clone(),
+            timeout,
         })
     }
 
     pub async fn send_code(&self, recipient: &Address, code: &str) -> ApiResult<()> {
         let message = self.create_message(recipient, code)?;
-        match tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message)).await {
+        match tokio::time::timeout(self.timeout, self.transport.send(message)).await {
             Ok(Ok(_)) => return Ok(()),
             Ok(Err(error)) => tracing::error!(%error, "SMTP send failed"),
-            Err(_) => tracing::error!("SMTP send timed out"),
+            Err(_) => tracing::error!(timeout = ?self.timeout, "SMTP send timed out"),
         }
         Err(ApiError::MailUnavailable)
     }

@@ -1,6 +1,11 @@
+use std::time::Duration;
+
+use homestand_server::auth::mailer::Mailer;
+use homestand_server::error::ApiError;
 use reqwest::StatusCode;
 use serde_json::json;
 use sqlx::PgPool;
+use tokio::net::TcpListener;
 
 use crate::support::{TestApp, TestClient, TestResponse, execute_sql, list_non_empty_tables};
 
@@ -45,6 +50,18 @@ async fn code_email_has_text_and_html_parts(pool: PgPool) {
     let (text_part, html_part) = message.split_once("text/html").unwrap();
     assert!(text_part.contains(&format!("Your Homestand code is {code}")));
     assert!(html_part.replace("=\n", "").contains(&code));
+}
+
+#[sqlx::test]
+async fn send_to_silent_smtp_server_times_out(pool: PgPool) {
+    let silent_listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+    let smtp_url = format!("smtp://{}", silent_listener.local_addr().unwrap());
+    let app = TestApp::spawn_with_variables(pool, &[("SMTP_URL", &smtp_url)]).await;
+    let mailer = Mailer::new(&app.state.config, Duration::from_millis(50)).unwrap();
+
+    let result = mailer.send_code(&EMAIL.parse().unwrap(), "123456").await;
+
+    assert!(matches!(result, Err(ApiError::MailUnavailable)));
 }
 
 #[sqlx::test]
