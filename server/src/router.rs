@@ -28,7 +28,7 @@ const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 const CORS_MAX_AGE: Duration = Duration::from_hours(2);
 const GZIP_LEVEL: CompressionLevel = CompressionLevel::Precise(2);
 
-pub(crate) fn create_api_router() -> OpenApiRouter<AppState> {
+pub fn create_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(get_health))
         .merge(auth::create_router())

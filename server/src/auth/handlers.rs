@@ -1,4 +1,4 @@
-//! The `/auth` and `/account` routes.
+//! The `/auth` routes.
 
 use axum::extract::State;
 use axum::http::StatusCode;
@@ -9,6 +9,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
+use super::account_deletion;
 use super::code::{consume_code, issue_code};
 use super::email::parse_email;
 use super::password::{hash_password, validate_password, verify_password};
@@ -27,7 +28,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
         .routes(routes!(verify_code))
         .routes(routes!(sign_in_with_password))
         .routes(routes!(log_out))
-        .routes(routes!(delete_account))
+        .routes(routes!(account_deletion::delete_account))
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -146,29 +147,6 @@ async fn log_out(State(state): State<AppState>, session: Session) -> ApiResult<S
     sqlx::query!("DELETE FROM sessions WHERE id = $1", session.id)
         .execute(&mut *transaction)
         .await?;
-    notify_sessions_ended(&mut transaction, session.account_id).await?;
-    transaction.commit().await?;
-    Ok(StatusCode::NO_CONTENT)
-}
-
-/// Deletes the account and all of its rows.
-#[utoipa::path(delete, path = "/account", responses((status = NO_CONTENT)))]
-async fn delete_account(State(state): State<AppState>, session: Session) -> ApiResult<StatusCode> {
-    let mut transaction = state.pool.begin().await?;
-    let email = sqlx::query_scalar!(
-        "DELETE FROM accounts WHERE id = $1 RETURNING email",
-        session.account_id
-    )
-    .fetch_optional(&mut *transaction)
-    .await?
-    .ok_or(ApiError::Unauthorized)?;
-    let email_hash = state.keys.hash_email(&parse_email(&email)?);
-    sqlx::query!(
-        "DELETE FROM sign_in_codes WHERE email_hash = $1",
-        email_hash
-    )
-    .execute(&mut *transaction)
-    .await?;
     notify_sessions_ended(&mut transaction, session.account_id).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)

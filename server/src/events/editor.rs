@@ -1,21 +1,19 @@
 //! Applies event edits in memory, so that the query count does not depend on the batch size.
 
-use chrono::NaiveTime;
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::creation::EventFactory;
-use super::model::{Event, EventCreation, EventEdit, PurchaseGroup, PurchaseType, ScheduleGroup};
+use super::model::{Event, EventEdit};
 use super::queries::{find_events, save_events};
+use super::validation::validate_event_edit;
 use crate::database::collect_column;
 use crate::error::{ApiError, ApiResult};
 use crate::sync::batch::{BatchItem, ItemReport, apply_items, list_parsed_edits};
 use crate::sync::merge::MergeReport;
 use crate::sync::transaction::WriteTransaction;
 use crate::sync::working_set::WorkingSet;
-use crate::teams::catalog::validate_team_id;
 use crate::tickets::queries::{clear_future_attendance, save_tickets};
-use crate::validation::{validate_amount, validate_field, validate_required_text, validate_text};
 
 pub async fn apply_event_edits(
     pool: &PgPool,
@@ -51,9 +49,7 @@ fn apply_edit(
     id: Uuid,
     edit: &EventEdit,
 ) -> ApiResult<MergeReport> {
-    edit.create.as_ref().map(validate_creation).transpose()?;
-    edit.schedule.as_ref().map(validate_schedule).transpose()?;
-    edit.purchase.as_ref().map(validate_purchase).transpose()?;
+    validate_event_edit(edit)?;
     let mut event = match events.get(id) {
         Some(event) => event.clone(),
         None => factory.create_event(id, edit)?,
@@ -67,36 +63,4 @@ fn apply_edit(
     report.merge_group(&mut event, edit.purchase.as_ref());
     events.insert(id, event);
     Ok(report)
-}
-
-fn validate_creation(creation: &EventCreation) -> ApiResult<()> {
-    creation
-        .tickets
-        .iter()
-        .try_for_each(|ticket| validate_text("seat", &ticket.seat))
-}
-
-fn validate_schedule(group: &ScheduleGroup) -> ApiResult<()> {
-    validate_required_text("opponent", &group.opponent)?;
-    validate_text("venue", group.venue.as_ref())?;
-    if let Some(team_id) = &group.opponent_team_id {
-        validate_team_id("opponentTeamId", team_id)?;
-    }
-    validate_field(
-        "startsAt",
-        !group.time_tbd || group.starts_at.time() == NaiveTime::MIN,
-        &format!(
-            "must be 00:00 UTC when timeTbd is true, got {}",
-            group.starts_at
-        ),
-    )
-}
-
-fn validate_purchase(group: &PurchaseGroup) -> ApiResult<()> {
-    validate_amount("purchaseCostCents", group.purchase_cost_cents)?;
-    validate_field(
-        "purchaseCostCents",
-        group.purchase_cost_cents.is_none() || group.purchase_type == PurchaseType::Separate,
-        "requires purchaseType separate",
-    )
 }

@@ -85,9 +85,7 @@ async fn delete_event(
     Path(id): Path<Uuid>,
     request: Option<Json<DeleteRequest>>,
 ) -> ApiResult<StatusCode> {
-    let expected_ids = request
-        .map(|request| request.0.expected_sold_ticket_ids)
-        .unwrap_or_default();
+    let Json(request) = request.unwrap_or_default();
     let mut transaction = WriteTransaction::begin(&state.pool, session.account_id).await?;
     let Some(event) = find_events(&mut transaction, session.account_id, &[id])
         .await?
@@ -102,7 +100,7 @@ async fn delete_event(
         ));
     }
     let tickets = list_event_tickets(&mut transaction, session.account_id, &[id]).await?;
-    check_expected_sales(&tickets, &expected_ids)?;
+    check_expected_sales(&tickets, &request.expected_sold_ticket_ids)?;
     sqlx::query!("DELETE FROM events WHERE id = $1", id)
         .execute(transaction.connection())
         .await?;

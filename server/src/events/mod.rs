@@ -6,5 +6,6 @@ mod groups;
 mod handlers;
 pub mod model;
 pub mod queries;
+mod validation;
 
 pub use handlers::create_router;

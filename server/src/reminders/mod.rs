@@ -1,6 +1,6 @@
 //! The record of the reminders that clients plan and deliver.
 
 mod handlers;
-pub mod model;
+mod model;
 
 pub use handlers::create_router;

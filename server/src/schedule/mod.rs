@@ -2,7 +2,7 @@
 
 mod handlers;
 mod import;
-pub mod model;
+mod model;
 pub mod nightly;
 mod reconcile;
 pub mod source;

@@ -71,9 +71,7 @@ async fn create_link(
         )));
     }
     let base_url = &state.config.public_base_url;
-    let link = upsert_link(&mut transaction, id, season_id, &settings, base_url)
-        .await?
-        .ok_or(ApiError::NotFound)?;
+    let link = upsert_link(&mut transaction, id, season_id, &settings, base_url).await?;
     transaction.commit().await?;
     Ok(Json(link))
 }
@@ -92,9 +90,7 @@ async fn update_link(
         .await?
         .ok_or(ApiError::NotFound)?;
     let base_url = &state.config.public_base_url;
-    let link = upsert_link(&mut transaction, id, season_id, &settings, base_url)
-        .await?
-        .ok_or(ApiError::NotFound)?;
+    let link = upsert_link(&mut transaction, id, season_id, &settings, base_url).await?;
     transaction.commit().await?;
     Ok(Json(link))
 }

@@ -1,9 +1,11 @@
 //! Share link queries.
 
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::model::{RowFilter, ShareLink, ShareLinkSettings, SheetColumn};
 use super::slug::generate_slug;
+use crate::error::{ApiError, ApiResult};
 use crate::sync::transaction::WriteTransaction;
 
 pub async fn count_other_active_links(
@@ -36,14 +38,14 @@ pub async fn find_season_id(
 }
 
 /// Inserts a link, or replaces its settings and keeps its slug. The account must own `season_id`.
-/// Returns `None` when `link_id` is revoked or belongs to another season.
+/// Fails with `NotFound` when `link_id` is revoked or belongs to another season.
 pub async fn upsert_link(
     transaction: &mut WriteTransaction,
     link_id: Uuid,
     season_id: Uuid,
     settings: &ShareLinkSettings,
     public_base_url: &str,
-) -> sqlx::Result<Option<ShareLink>> {
+) -> ApiResult<ShareLink> {
     sqlx::query_as!(
         ShareLink,
         r#"INSERT INTO share_links (id, account_id, season_id, slug, columns, row_filter, time_zone,
@@ -69,7 +71,8 @@ pub async fn upsert_link(
         public_base_url,
     )
     .fetch_optional(transaction.connection())
-    .await
+    .await?
+    .ok_or(ApiError::NotFound)
 }
 
 pub async fn mark_revoked(transaction: &mut WriteTransaction, link_id: Uuid) -> sqlx::Result<()> {
@@ -82,4 +85,25 @@ pub async fn mark_revoked(transaction: &mut WriteTransaction, link_id: Uuid) -> 
     .execute(transaction.connection())
     .await?;
     Ok(())
+}
+
+pub async fn list_changed_links(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+    since_version: i64,
+    public_base_url: &str,
+) -> sqlx::Result<Vec<ShareLink>> {
+    sqlx::query_as!(
+        ShareLink,
+        r#"SELECT id, season_id, slug, $3 || '/s/' || slug AS "url!", columns AS "columns: _",
+                  row_filter AS "row_filter: _", time_zone, private_label, public_message,
+                  revoked, created_at
+           FROM share_links WHERE account_id = $1 AND sync_version > $2
+           ORDER BY created_at"#,
+        account_id,
+        since_version,
+        public_base_url,
+    )
+    .fetch_all(connection)
+    .await
 }

@@ -20,7 +20,7 @@ use crate::extract::{Json, Query};
 use crate::profile::queries::get_profile;
 use crate::seasons::model::Season;
 use crate::seasons::queries::list_changed_seasons;
-use crate::share_links::model::ShareLink;
+use crate::share_links::queries::list_changed_links;
 use crate::state::AppState;
 use crate::teams::catalog::find_team;
 use crate::teams::model::Team;
@@ -116,25 +116,4 @@ fn list_referenced_teams(seasons: &[Season], events: &[Event]) -> Vec<Team> {
         .filter_map(find_team)
         .cloned()
         .collect()
-}
-
-async fn list_changed_links(
-    snapshot: &mut PgConnection,
-    account_id: Uuid,
-    since_version: i64,
-    public_base_url: &str,
-) -> sqlx::Result<Vec<ShareLink>> {
-    sqlx::query_as!(
-        ShareLink,
-        r#"SELECT id, season_id, slug, $3 || '/s/' || slug AS "url!", columns AS "columns: _",
-                  row_filter AS "row_filter: _", time_zone, private_label, public_message,
-                  revoked, created_at
-           FROM share_links WHERE account_id = $1 AND sync_version > $2
-           ORDER BY created_at"#,
-        account_id,
-        since_version,
-        public_base_url,
-    )
-    .fetch_all(snapshot)
-    .await
 }

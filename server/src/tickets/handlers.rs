@@ -83,13 +83,16 @@ async fn delete_ticket(
     Path(id): Path<Uuid>,
     request: Option<Json<DeleteRequest>>,
 ) -> ApiResult<StatusCode> {
-    let expected_ids = request
-        .map(|request| request.0.expected_sold_ticket_ids)
-        .unwrap_or_default();
+    let Json(request) = request.unwrap_or_default();
     let mut transaction = WriteTransaction::begin(&state.pool, session.account_id).await?;
     let tickets = find_tickets(&mut transaction, session.account_id, &[id]).await?;
     if !tickets.is_empty() {
-        delete_tickets(&mut transaction, &tickets, &expected_ids).await?;
+        delete_tickets(
+            &mut transaction,
+            &tickets,
+            &request.expected_sold_ticket_ids,
+        )
+        .await?;
         transaction.commit().await?;
     }
     Ok(StatusCode::NO_CONTENT)

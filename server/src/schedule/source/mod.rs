@@ -6,6 +6,7 @@ mod notes;
 mod reply;
 #[cfg(test)]
 mod tests;
+mod wire_format;
 
 use std::time::Duration;
 

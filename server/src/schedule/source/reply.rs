@@ -2,9 +2,9 @@
 
 use chrono::{DateTime, Datelike, NaiveDateTime, NaiveTime, SubsecRound, Utc};
 use chrono_tz::America::New_York;
-use serde::Deserialize;
 
 use super::SourceError;
+use super::wire_format::{Reply, ReplyEvent};
 use crate::events::model::GameType;
 use crate::limits::{MAX_NOTE_LENGTH, MAX_TEXT_LENGTH};
 use crate::schedule::model::{GameDetails, SourceGame};
@@ -38,83 +38,6 @@ impl From<SeasonType> for GameType {
 pub struct TypeListing {
     pub season_type: SeasonType,
     pub rows: Vec<SourceGame>,
-}
-
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct Reply {
-    requested_season: Option<RequestedSeason>,
-    events: Vec<ReplyEvent>,
-}
-
-#[derive(Deserialize)]
-struct RequestedSeason {
-    year: i32,
-    r#type: Option<i32>,
-}
-
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct ReplyEvent {
-    id: String,
-    date: Option<String>,
-    time_valid: Option<bool>,
-    competitions: Option<Vec<Competition>>,
-}
-
-#[derive(Default, Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct Competition {
-    date: Option<String>,
-    time_valid: Option<bool>,
-    neutral_site: Option<bool>,
-    venue: Option<Venue>,
-    competitors: Option<Vec<Competitor>>,
-    notes: Option<Vec<Note>>,
-    status: Option<Status>,
-}
-
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct Venue {
-    full_name: Option<String>,
-}
-
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct Competitor {
-    id: Option<String>,
-    home_away: Option<String>,
-    team: Option<CompetitorTeam>,
-}
-
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct CompetitorTeam {
-    id: Option<String>,
-    display_name: Option<String>,
-}
-
-#[derive(Deserialize)]
-struct Note {
-    headline: Option<String>,
-}
-
-#[derive(Deserialize)]
-struct Status {
-    r#type: Option<StatusType>,
-}
-
-#[derive(Deserialize)]
-struct StatusType {
-    name: Option<String>,
-}
-
-impl Competitor {
-    fn source_id(&self) -> Option<&str> {
-        let team_id = || self.team.as_ref()?.id.as_deref();
-        self.id.as_deref().or_else(team_id)
-    }
 }
 
 /// Parses one reply. A reply for another year or season type has no rows.
