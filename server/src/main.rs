@@ -5,7 +5,7 @@ use std::process::ExitCode;
 use homestand_server::config::Config;
 use homestand_server::database::connect_and_migrate;
 use homestand_server::jobs::start_scheduler;
-use homestand_server::server::serve;
+use homestand_server::server::serve_requests;
 use homestand_server::state::AppState;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
@@ -43,7 +43,7 @@ async fn run_server() -> Result<(), Box<dyn Error>> {
     let state = AppState::new(config, pool)?;
     let mut scheduler = start_scheduler(&state).await?;
 
-    serve(listener, state, create_shutdown_signal()?).await?;
+    serve_requests(listener, state, create_shutdown_signal()?).await?;
     scheduler.shutdown().await?;
     tracing::info!("stopped");
     Ok(())

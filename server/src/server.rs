@@ -9,7 +9,7 @@ use crate::router::create_router;
 use crate::state::AppState;
 
 /// Serves requests until `shutdown_signal` completes, then waits for those in progress.
-pub async fn serve(
+pub async fn serve_requests(
     listener: TcpListener,
     state: AppState,
     shutdown_signal: impl Future<Output = ()> + Send + 'static,

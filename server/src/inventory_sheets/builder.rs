@@ -5,21 +5,21 @@ use chrono::{DateTime, NaiveDate, Utc};
 use chrono_tz::Tz;
 
 use super::model::{DisplayStatus, InventorySheet, SheetEvent, SheetValue};
+use super::records::{EventRecord, SeasonRecord, SheetOptions, TicketRecord};
 use super::sale_profits::{SaleProfit, calculate_sale_profits};
-use super::source::{SheetOptions, SourceEvent, SourceSeason, SourceTicket};
 use crate::share_links::model::{RowFilter, SheetColumn};
 
-struct RowSource<'a> {
-    season: &'a SourceSeason,
-    event: &'a SourceEvent,
+struct RowContext<'a> {
+    season: &'a SeasonRecord,
+    event: &'a EventRecord,
     date: NaiveDate,
     time: &'a str,
-    ticket: &'a SourceTicket,
+    ticket: &'a TicketRecord,
     profit: Option<SaleProfit>,
     is_attendance_visible: bool,
 }
 
-impl RowSource<'_> {
+impl RowContext<'_> {
     fn get_value(&self, column: SheetColumn) -> Option<SheetValue> {
         let Self {
             season,
@@ -76,7 +76,7 @@ impl RowSource<'_> {
     }
 }
 
-fn get_home_away_label(event: &SourceEvent) -> &'static str {
+fn get_home_away_label(event: &EventRecord) -> &'static str {
     match (event.is_neutral_site, event.is_home) {
         (true, _) => "Neutral",
         (false, true) => "Home",
@@ -84,7 +84,7 @@ fn get_home_away_label(event: &SourceEvent) -> &'static str {
     }
 }
 
-fn get_disruption_label(event: &SourceEvent) -> Option<&'static str> {
+fn get_disruption_label(event: &EventRecord) -> Option<&'static str> {
     if event.cancelled {
         Some("Cancelled")
     } else {
@@ -92,7 +92,7 @@ fn get_disruption_label(event: &SourceEvent) -> Option<&'static str> {
     }
 }
 
-fn format_event_time(event: &SourceEvent, time_zone: Tz) -> String {
+fn format_event_time(event: &EventRecord, time_zone: Tz) -> String {
     if event.time_tbd {
         "TBD".to_owned()
     } else {
@@ -117,7 +117,7 @@ fn calculate_totals(events: &[SheetEvent], column_count: usize) -> Vec<Option<i6
 
 /// Returns the events that have a row, and whether any of the rows has an estimated profit.
 fn build_events(
-    season: &SourceSeason,
+    season: &SeasonRecord,
     options: &SheetOptions,
     now: DateTime<Tz>,
 ) -> (Vec<SheetEvent>, bool) {
@@ -141,7 +141,7 @@ fn build_events(
         let mut rows = Vec::new();
         for (seat_index, ticket) in event.tickets.iter().enumerate() {
             let profit = profits.get(&(event.id, seat_index)).copied();
-            let source = RowSource {
+            let context = RowContext {
                 season,
                 event,
                 date,
@@ -150,12 +150,12 @@ fn build_events(
                 profit,
                 is_attendance_visible,
             };
-            if source.passes_filter(options.row_filter, now) {
+            if context.passes_filter(options.row_filter, now) {
                 has_estimated_profit |= profit.is_some_and(|profit| profit.is_estimated);
                 rows.push(
                     columns
                         .iter()
-                        .map(|&column| source.get_value(column))
+                        .map(|&column| context.get_value(column))
                         .collect(),
                 );
             }
@@ -174,7 +174,7 @@ fn build_events(
 }
 
 pub fn build_sheet(
-    season: &SourceSeason,
+    season: &SeasonRecord,
     options: SheetOptions,
     now: DateTime<Utc>,
 ) -> InventorySheet {

@@ -16,7 +16,7 @@ use super::csv_export::{format_file_name, write_csv};
 use super::fonts::get_font;
 use super::model::InventorySheet;
 use super::page::{InactiveLinkPage, SheetPage};
-use super::queries::load_source;
+use super::queries::load_link_records;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::state::AppState;
@@ -44,7 +44,7 @@ async fn add_privacy_headers(response: Response) -> impl IntoResponse {
 }
 
 async fn load_sheet(state: &AppState, slug: &str) -> ApiResult<InventorySheet> {
-    let (season, options) = load_source(&state.pool, slug).await?;
+    let (season, options) = load_link_records(&state.pool, slug).await?;
     Ok(build_sheet(&season, options, Utc::now()))
 }
 

@@ -9,10 +9,10 @@ mod listing;
 mod model;
 mod page;
 mod queries;
+mod records;
 mod sale_profits;
 #[cfg(test)]
 mod shared_case_tests;
-mod source;
 mod team_color;
 
 pub use handlers::create_router;

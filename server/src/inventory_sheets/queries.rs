@@ -1,20 +1,20 @@
-//! Reads the source of a link's sheet in three queries.
+//! Reads the records of a link's sheet in three queries.
 
 use std::collections::HashMap;
 
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::source::{SheetOptions, SourceEvent, SourceSeason, SourceTicket};
+use super::records::{EventRecord, SeasonRecord, SheetOptions, TicketRecord};
 use crate::error::{ApiError, ApiResult};
 use crate::events::model::PurchaseType;
 use crate::share_links::model::{RowFilter, SheetColumn};
 use crate::share_links::slug::is_valid_slug;
 use crate::teams::catalog::{find_team, get_team};
 
-async fn list_tickets(pool: &PgPool, season_id: Uuid) -> sqlx::Result<Vec<SourceTicket>> {
+async fn list_tickets(pool: &PgPool, season_id: Uuid) -> sqlx::Result<Vec<TicketRecord>> {
     sqlx::query_as!(
-        SourceTicket,
+        TicketRecord,
         r#"SELECT event_id, seat, face_value_cents, status AS "status: _", list_price_cents,
                   sold_price_cents, fees_cents, platform, sale_date, is_attendance_planned,
                   attended, is_payout_received, recipient_name, buyer_note
@@ -29,7 +29,7 @@ async fn list_events(
     pool: &PgPool,
     season_id: Uuid,
     seats: &[String],
-) -> sqlx::Result<Vec<SourceEvent>> {
+) -> sqlx::Result<Vec<EventRecord>> {
     let event_query = sqlx::query!(
         r#"SELECT id, starts_at, time_tbd, opponent, opponent_team_id, is_home, is_neutral_site,
                   venue, cancelled, is_postponed, purchase_type AS "purchase_type: PurchaseType",
@@ -41,7 +41,7 @@ async fn list_events(
         tokio::try_join!(event_query.fetch_all(pool), list_tickets(pool, season_id))?;
 
     tickets.sort_by_cached_key(|ticket| seats.iter().position(|seat| *seat == ticket.seat));
-    let mut tickets_by_event_id: HashMap<Uuid, Vec<SourceTicket>> = HashMap::new();
+    let mut tickets_by_event_id: HashMap<Uuid, Vec<TicketRecord>> = HashMap::new();
     for ticket in tickets {
         tickets_by_event_id
             .entry(ticket.event_id)
@@ -49,7 +49,7 @@ async fn list_events(
             .push(ticket);
     }
 
-    let events = rows.into_iter().map(|row| SourceEvent {
+    let events = rows.into_iter().map(|row| EventRecord {
         id: row.id,
         starts_at: row.starts_at,
         time_tbd: row.time_tbd,
@@ -68,7 +68,10 @@ async fn list_events(
 }
 
 /// Fails with `LinkInactive` unless `slug` names an active link.
-pub async fn load_source(pool: &PgPool, slug: &str) -> ApiResult<(SourceSeason, SheetOptions)> {
+pub async fn load_link_records(
+    pool: &PgPool,
+    slug: &str,
+) -> ApiResult<(SeasonRecord, SheetOptions)> {
     if !is_valid_slug(slug) {
         return Err(ApiError::LinkInactive);
     }
@@ -84,7 +87,7 @@ pub async fn load_source(pool: &PgPool, slug: &str) -> ApiResult<(SourceSeason, 
     .await?
     .ok_or(ApiError::LinkInactive)?;
 
-    let season = SourceSeason {
+    let season = SeasonRecord {
         team: get_team(&link.team_id)?.clone(),
         year: link.year,
         section: link.section,

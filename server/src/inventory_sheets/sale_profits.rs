@@ -4,7 +4,7 @@ use std::collections::HashMap;
 
 use uuid::Uuid;
 
-use super::source::{SourceEvent, SourceSeason, SourceTicket};
+use super::records::{EventRecord, SeasonRecord, TicketRecord};
 use crate::events::model::PurchaseType;
 
 #[derive(Clone, Copy)]
@@ -14,7 +14,7 @@ pub struct SaleProfit {
     pub is_estimated: bool,
 }
 
-/// Keyed by event id and the ticket's index in `SourceEvent::tickets`.
+/// Keyed by event id and the ticket's index in `EventRecord::tickets`.
 pub type SaleProfits = HashMap<(Uuid, usize), SaleProfit>;
 
 /// Splits `total_cents` into `part_count` parts; earlier parts take the remainder.
@@ -25,7 +25,7 @@ fn get_split_part_cents(total_cents: i32, part_count: usize, index: usize) -> i6
 
 /// Returns `None` for a ticket that is not sold.
 fn calculate_profit(
-    ticket: &SourceTicket,
+    ticket: &TicketRecord,
     entered_cost_cents: Option<i64>,
     fallback_cost_cents: i64,
 ) -> Option<SaleProfit> {
@@ -37,7 +37,7 @@ fn calculate_profit(
 }
 
 /// Lists the tickets that share the package cost, in the order that assigns remainder cents.
-fn list_allocated_tickets(mut events: Vec<&SourceEvent>) -> Vec<(usize, &SourceTicket)> {
+fn list_allocated_tickets(mut events: Vec<&EventRecord>) -> Vec<(usize, &TicketRecord)> {
     events.sort_by_key(|event| (event.starts_at, event.id));
     events
         .into_iter()
@@ -48,7 +48,7 @@ fn list_allocated_tickets(mut events: Vec<&SourceEvent>) -> Vec<(usize, &SourceT
         .collect()
 }
 
-pub fn calculate_sale_profits(season: &SourceSeason) -> SaleProfits {
+pub fn calculate_sale_profits(season: &SeasonRecord) -> SaleProfits {
     let (package_events, separate_events): (Vec<_>, Vec<_>) = season
         .events
         .iter()

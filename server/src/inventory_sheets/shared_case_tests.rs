@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::builder::build_sheet;
 use super::csv_export::write_csv;
 use super::model::InventorySheet;
-use super::source::{SheetOptions, SourceEvent, SourceSeason};
+use super::records::{EventRecord, SeasonRecord, SheetOptions};
 use crate::teams::catalog::find_team;
 
 const CASE_FILE: &str = include_str!("../../../test/inventory-sheet-cases.json");
@@ -20,7 +20,7 @@ fn merge_objects(objects: [&Value; 3]) -> Value {
     Value::Object(entries.collect())
 }
 
-fn parse_event(file: &Value, event_index: usize, event: &Value) -> SourceEvent {
+fn parse_event(file: &Value, event_index: usize, event: &Value) -> EventRecord {
     let id = Uuid::from_u128(event_index as u128);
     let tickets: Vec<_> = (FIRST_SEAT_NUMBER..)
         .zip(event["tickets"].as_array().unwrap())
@@ -35,7 +35,7 @@ fn parse_event(file: &Value, event_index: usize, event: &Value) -> SourceEvent {
 
 fn build_case_sheet(file: &Value, case: &Value) -> InventorySheet {
     let events = case["events"].as_array().unwrap().iter().enumerate();
-    let season = SourceSeason {
+    let season = SeasonRecord {
         team: find_team("NBA-2").unwrap().clone(),
         year: 2026,
         section: from_value(file["section"].clone()).unwrap(),

@@ -6,7 +6,7 @@ use chrono::DateTime;
 use uuid::Uuid;
 
 use super::model::{GameDetails, ImportSummary, SourceSchedule};
-use super::reconcile::{EventChange, ImportSettings, StoredEvent, reconcile};
+use super::reconcile::{EventChange, ImportSettings, StoredEvent, reconcile_events};
 use crate::error::{ApiError, ApiResult};
 use crate::events::model::{Event, PurchaseType};
 use crate::events::queries::{check_event_limit, list_season_events, save_events};
@@ -43,7 +43,7 @@ pub async fn import_schedule(
         includes_preseason: season.includes_preseason,
         is_first_import: events.is_empty(),
     };
-    let changes = reconcile(&stored_events, schedule, settings);
+    let changes = reconcile_events(&stored_events, schedule, settings);
     if changes.is_empty() {
         return Ok(changes.summary);
     }

@@ -33,7 +33,7 @@ pub struct MergeReport {
 }
 
 impl MergeReport {
-    /// Reports a row that was not created because another one takes its place.
+    /// Reports a row that was not created because another one has the same unique key.
     pub fn creation_conflict() -> Self {
         Self {
             is_creation_conflict: true,

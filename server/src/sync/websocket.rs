@@ -65,7 +65,7 @@ async fn announce_changes(
     state: &AppState,
 ) -> Result<Infallible, CloseCode> {
     let token = receive_token(socket).await.ok_or(close_code::POLICY)?;
-    let session = authenticate(state, &token).await?;
+    let session = authenticate_socket(state, &token).await?;
     let mut subscription = state.change_notifier.subscribe(session.account_id);
     subscription.receiver.mark_changed();
     // `None` forces one more check, for a session that ended before the subscription began.
@@ -76,7 +76,7 @@ async fn announce_changes(
             Ok(()) = subscription.receiver.changed() => {
                 let generation = *subscription.receiver.borrow_and_update();
                 if checked_generation.replace(generation) != Some(generation) {
-                    authenticate(state, &token).await?;
+                    authenticate_socket(state, &token).await?;
                 }
                 Message::text(CHANGE_MESSAGE)
             }
@@ -103,7 +103,7 @@ async fn receive_token(socket: &mut WebSocket) -> Option<String> {
 }
 
 /// A database outage must not close with `SESSION_ENDED`, which signs the user out.
-async fn authenticate(state: &AppState, token: &str) -> Result<Session, CloseCode> {
+async fn authenticate_socket(state: &AppState, token: &str) -> Result<Session, CloseCode> {
     Session::authenticate(state, token)
         .await
         .map_err(|error| match error {

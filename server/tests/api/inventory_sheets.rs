@@ -108,11 +108,11 @@ impl Fixture {
             viewer: app.create_anonymous_client(),
             season_id,
         };
-        fixture.execute(INSERT_EVENT).await;
+        fixture.execute_sql(INSERT_EVENT).await;
         fixture
     }
 
-    async fn execute(&self, sql: &'static str) {
+    async fn execute_sql(&self, sql: &'static str) {
         execute_sql(&self.pool, sql).await;
     }
 
@@ -145,7 +145,7 @@ impl Fixture {
         let shown_bodies = self.get_bodies(&showing_link).await;
         let hidden_bodies = self.get_bodies(&hiding_link).await;
 
-        self.execute(change).await;
+        self.execute_sql(change).await;
 
         assert_eq!(
             self.get_bodies(&hiding_link).await,
@@ -266,7 +266,7 @@ async fn listing_merges_seats_whose_different_prices_are_hidden(pool: PgPool) {
 async fn page_escapes_every_text_of_the_holder(pool: PgPool) {
     let fixture = Fixture::create(pool).await;
     fixture
-        .execute(
+        .execute_sql(
             r#"UPDATE seasons SET section = '"><em>', "row" = '<em>';
                UPDATE events SET opponent = '<em>', opponent_team_id = NULL, venue = '<em>';
                UPDATE tickets SET seat = '<em>' || seat, platform = '<em>', buyer_note = '<em>'"#,
@@ -289,7 +289,9 @@ async fn page_escapes_every_text_of_the_holder(pool: PgPool) {
 #[sqlx::test]
 async fn sheet_without_rows_shows_an_empty_state(pool: PgPool) {
     let fixture = Fixture::create(pool).await;
-    fixture.execute("UPDATE events SET cancelled = true").await;
+    fixture
+        .execute_sql("UPDATE events SET cancelled = true")
+        .await;
 
     let html = fixture.get_page(json!({ "rowFilter": "available" })).await;
 
@@ -300,7 +302,7 @@ async fn sheet_without_rows_shows_an_empty_state(pool: PgPool) {
 async fn csv_is_named_after_the_team_and_season(pool: PgPool) {
     let fixture = Fixture::create(pool).await;
     fixture
-        .execute("UPDATE seasons SET team_id = 'NCAAB-23', year = 2026")
+        .execute_sql("UPDATE seasons SET team_id = 'NCAAB-23', year = 2026")
         .await;
     let link = fixture.create_link(json!({})).await;
 

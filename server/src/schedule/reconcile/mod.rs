@@ -77,7 +77,7 @@ impl ScheduleChanges {
 }
 
 /// Returns the changes from `events` to `schedule`. Applying them and reconciling again gives none.
-pub fn reconcile(
+pub fn reconcile_events(
     events: &[StoredEvent],
     schedule: &SourceSchedule,
     settings: ImportSettings,

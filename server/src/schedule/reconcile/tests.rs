@@ -61,7 +61,7 @@ fn reconcile_games(
         games: games.to_vec(),
         coverage_starts,
     };
-    reconcile(events, &schedule, settings)
+    reconcile_events(events, &schedule, settings)
 }
 
 fn list_updated_game_ids(changes: &ScheduleChanges) -> Vec<&str> {

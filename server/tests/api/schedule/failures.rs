@@ -38,7 +38,7 @@ async fn failing_reply_gives_502_and_creates_no_season(pool: PgPool) {
     for reply in list_failing_replies() {
         fixture.source.set_reply(REGULAR, reply);
 
-        let response = fixture.import(json!({})).await;
+        let response = fixture.import_season(json!({})).await;
 
         response.assert_status(StatusCode::BAD_GATEWAY);
         assert_eq!(response.json()["code"], "scheduleSourceUnavailable");
@@ -57,7 +57,7 @@ async fn failure_of_one_season_type_gives_502_and_changes_no_game(pool: PgPool) 
     );
 
     fixture
-        .reimport()
+        .reimport_season()
         .await
         .assert_status(StatusCode::BAD_GATEWAY);
 
@@ -98,7 +98,9 @@ async fn unpublished_regular_season_gives_422_and_creates_no_season(pool: PgPool
     let fixture = ImportFixture::spawn(pool).await;
     fixture.source.set_rows(PRESEASON, &[Row::new(1, 1)]);
 
-    let response = fixture.import(json!({ "includesPreseason": true })).await;
+    let response = fixture
+        .import_season(json!({ "includesPreseason": true }))
+        .await;
 
     response.assert_status(StatusCode::UNPROCESSABLE_ENTITY);
     assert_eq!(response.json()["code"], "scheduleNotPublished");
@@ -111,7 +113,7 @@ async fn schedule_above_the_event_limit_creates_no_season(pool: PgPool) {
     let rows: Vec<_> = (0..401).map(|id| Row::new(id, id.into())).collect();
     fixture.source.set_rows(REGULAR, &rows);
 
-    let response = fixture.import(json!({})).await;
+    let response = fixture.import_season(json!({})).await;
 
     assert_eq!(response.json()["code"], "limitExceeded");
     assert!(fixture.list_rows("seasons").await.is_empty());

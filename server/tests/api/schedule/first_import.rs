@@ -15,7 +15,7 @@ async fn creates_a_held_ticket_with_the_face_value_for_each_seat_of_each_game(po
         .set_rows(REGULAR, &[Row::new(1, 10), Row::new(2, 11)]);
 
     let summary = fixture
-        .import(json!({ "faceValueCents": 8000 }))
+        .import_season(json!({ "faceValueCents": 8000 }))
         .await
         .expect_ok();
 
@@ -45,7 +45,7 @@ async fn home_package_covers_home_games_before_the_postseason(pool: PgPool) {
     fixture.source.set_rows(POSTSEASON, &[Row::new(4, 20)]);
 
     fixture
-        .import(json!({ "includesPreseason": true }))
+        .import_season(json!({ "includesPreseason": true }))
         .await
         .expect_ok();
 
@@ -76,7 +76,7 @@ async fn requests_each_league_by_its_path_year_and_season_types(pool: PgPool) {
         ),
     ] {
         fixture
-            .import(json!({ "teamId": team_id, "includesPreseason": true }))
+            .import_season(json!({ "teamId": team_id, "includesPreseason": true }))
             .await;
 
         let year = Utc::now().year() + year_offset;
@@ -112,7 +112,10 @@ async fn concurrent_retries_create_the_games_once(pool: PgPool) {
     let fixture = ImportFixture::spawn(pool).await;
     fixture.source.set_rows(REGULAR, &[Row::new(1, 10)]);
 
-    let (first, second) = tokio::join!(fixture.import(json!({})), fixture.import(json!({})));
+    let (first, second) = tokio::join!(
+        fixture.import_season(json!({})),
+        fixture.import_season(json!({}))
+    );
 
     assert_eq!([first.status, second.status], [StatusCode::OK; 2]);
     assert_eq!(fixture.list_rows("tickets").await.len(), 2);
@@ -123,7 +126,7 @@ async fn invalid_season_is_rejected_before_the_source_is_called(pool: PgPool) {
     let fixture = ImportFixture::spawn(pool).await;
 
     fixture
-        .import(json!({ "seats": [] }))
+        .import_season(json!({ "seats": [] }))
         .await
         .assert_invalid_field("seats");
 
@@ -150,7 +153,7 @@ async fn retry_does_not_revive_a_deleted_season(pool: PgPool) {
         .await;
 
     fixture
-        .import(json!({}))
+        .import_season(json!({}))
         .await
         .assert_status(StatusCode::NOT_FOUND);
 }

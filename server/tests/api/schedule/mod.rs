@@ -39,7 +39,7 @@ impl ImportFixture {
     async fn spawn_with_season(pool: PgPool, rows: &[Row]) -> Self {
         let fixture = Self::spawn(pool).await;
         fixture.source.set_rows(REGULAR, rows);
-        fixture.import(json!({})).await.expect_ok();
+        fixture.import_season(json!({})).await.expect_ok();
         fixture
     }
 
@@ -47,12 +47,12 @@ impl ImportFixture {
         format!("/seasons/{}/import", self.season_id)
     }
 
-    async fn import(&self, season_overrides: Value) -> TestResponse {
+    async fn import_season(&self, season_overrides: Value) -> TestResponse {
         let body = json!({ "season": build_season(season_overrides) });
         self.client.post(&self.get_import_path(), body).await
     }
 
-    async fn reimport(&self) -> TestResponse {
+    async fn reimport_season(&self) -> TestResponse {
         self.client.post(&self.get_import_path(), json!({})).await
     }
 

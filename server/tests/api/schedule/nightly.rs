@@ -10,7 +10,7 @@ use super::mock_source::{REGULAR, Row};
 async fn updates_every_season_of_a_team_with_one_fetch(pool: PgPool) {
     let mut fixture = ImportFixture::spawn_with_season(pool, &[Row::new(1, 10)]).await;
     fixture.season_id = Uuid::new_v4();
-    fixture.import(json!({})).await.expect_ok();
+    fixture.import_season(json!({})).await.expect_ok();
     let moved_row = Row::new(1, 11);
     let expected_start = json!(moved_row.starts_at);
     fixture.source.set_rows(REGULAR, &[moved_row]);
@@ -53,7 +53,7 @@ async fn continues_after_a_team_fails(pool: PgPool) {
     let mut fixture = ImportFixture::spawn_with_season(pool, &[row]).await;
     fixture.season_id = Uuid::new_v4();
     fixture
-        .import(json!({ "teamId": "MLB-1" }))
+        .import_season(json!({ "teamId": "MLB-1" }))
         .await
         .expect_ok();
     // Team 1 is fetched first, and a game between teams 10 and 2 is an invalid reply for it.

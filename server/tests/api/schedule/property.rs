@@ -55,9 +55,9 @@ async fn reimports_keep_every_ticket_and_a_repeat_changes_nothing(pool: PgPool) 
             served_rows.retain(|_| random.random_bool(visible_fraction));
             fixture.source.set_rows(REGULAR, &served_rows);
 
-            fixture.reimport().await.expect_ok();
+            fixture.reimport_season().await.expect_ok();
             let snapshot = fixture.pull_rows().await;
-            fixture.reimport().await.expect_ok();
+            fixture.reimport_season().await.expect_ok();
 
             let tickets = snapshot["tickets"].as_array().unwrap();
             let lost_ticket = expected_tickets

@@ -17,7 +17,7 @@ async fn moved_game_keeps_its_sale(pool: PgPool) {
     let expected_start = json!(moved_row.starts_at);
     fixture.source.set_rows(REGULAR, &[moved_row]);
 
-    let summary = fixture.reimport().await.expect_ok();
+    let summary = fixture.reimport_season().await.expect_ok();
 
     assert_eq!(summary["timeChangedCount"], 1);
     assert_eq!(
@@ -41,7 +41,10 @@ async fn sold_game_follows_a_chain_of_makeups(pool: PgPool) {
         rows.push(makeup);
         fixture.source.set_rows(REGULAR, &rows);
 
-        assert_eq!(fixture.reimport().await.expect_ok()["rescheduledCount"], 1);
+        assert_eq!(
+            fixture.reimport_season().await.expect_ok()["rescheduledCount"],
+            1
+        );
         assert_eq!(
             fixture.list_values("events", "sourceGameId").await,
             [makeup_id.to_string()]
@@ -60,7 +63,7 @@ async fn moving_a_game_clears_attended_only_when_it_moves_into_the_future(pool: 
 
     for (day_offset, expected) in [(-3, true), (3, false)] {
         fixture.source.set_rows(REGULAR, &[Row::new(1, day_offset)]);
-        fixture.reimport().await.expect_ok();
+        fixture.reimport_season().await.expect_ok();
 
         assert_eq!(fixture.list_rows("tickets").await[0]["attended"], expected);
     }
@@ -72,7 +75,7 @@ async fn empty_reply_changes_nothing(pool: PgPool) {
     let initial_rows = fixture.pull_rows().await;
     fixture.source.set_rows(REGULAR, &[]);
 
-    fixture.reimport().await.expect_ok();
+    fixture.reimport_season().await.expect_ok();
 
     assert_eq!(fixture.pull_rows().await, initial_rows);
 }
@@ -95,7 +98,7 @@ async fn updated_game_keeps_its_purchase_and_its_deleted_ticket(pool: PgPool) {
         .expect_ok();
     fixture.source.set_rows(REGULAR, &[Row::new(1, 11)]);
 
-    fixture.reimport().await.expect_ok();
+    fixture.reimport_season().await.expect_ok();
 
     assert_eq!(
         fixture.list_values("events", "purchaseCostCents").await,
@@ -124,7 +127,7 @@ async fn first_published_schedule_adopts_a_manual_event(pool: PgPool) {
         .expect_ok();
     fixture.source.set_rows(REGULAR, &[row]);
 
-    fixture.reimport().await.expect_ok();
+    fixture.reimport_season().await.expect_ok();
 
     assert_eq!(fixture.list_values("events", "id").await, [json!(event_id)]);
     assert_eq!(fixture.list_values("events", "manual").await, [false]);
@@ -138,7 +141,7 @@ async fn excluding_the_preseason_removes_only_its_games_without_records(pool: Pg
         .set_rows(PRESEASON, &[Row::new(1, 1), Row::new(2, 2)]);
     fixture.source.set_rows(REGULAR, &[Row::new(3, 10)]);
     fixture
-        .import(json!({ "includesPreseason": true, "faceValueCents": 8000 }))
+        .import_season(json!({ "includesPreseason": true, "faceValueCents": 8000 }))
         .await
         .expect_ok();
     let initial_rows = fixture.pull_rows().await;
@@ -161,7 +164,7 @@ async fn excluding_the_preseason_removes_only_its_games_without_records(pool: Pg
         .await
         .expect_ok();
 
-    fixture.reimport().await.expect_ok();
+    fixture.reimport_season().await.expect_ok();
 
     assert_eq!(
         fixture.list_values("events", "sourceGameId").await,

@@ -1,5 +1,5 @@
 use homestand_server::config::Config;
-use homestand_server::server::serve;
+use homestand_server::server::serve_requests;
 use homestand_server::state::AppState;
 use reqwest::StatusCode;
 use serde_json::json;
@@ -45,7 +45,11 @@ impl TestApp {
             variable.map(|(_, value)| value.to_string())
         });
         let state = AppState::new(config.unwrap(), pool).unwrap();
-        tokio::spawn(serve(listener, state.clone(), std::future::pending()));
+        tokio::spawn(serve_requests(
+            listener,
+            state.clone(),
+            std::future::pending(),
+        ));
         Self {
             state,
             base_url,

@@ -17,17 +17,17 @@ pub struct SheetOptions {
     pub public_message: Option<String>,
 }
 
-pub struct SourceSeason {
+pub struct SeasonRecord {
     pub team: Team,
     pub year: i32,
     pub section: String,
     pub row: String,
     pub package_cost_cents: i32,
-    pub events: Vec<SourceEvent>,
+    pub events: Vec<EventRecord>,
 }
 
 #[cfg_attr(test, derive(serde::Deserialize), serde(rename_all = "camelCase"))]
-pub struct SourceEvent {
+pub struct EventRecord {
     pub id: Uuid,
     pub starts_at: DateTime<Utc>,
     pub time_tbd: bool,
@@ -42,11 +42,11 @@ pub struct SourceEvent {
     pub purchase_type: PurchaseType,
     pub purchase_cost_cents: Option<i32>,
     /// In the order of the season's seats.
-    pub tickets: Vec<SourceTicket>,
+    pub tickets: Vec<TicketRecord>,
 }
 
 #[cfg_attr(test, derive(serde::Deserialize), serde(rename_all = "camelCase"))]
-pub struct SourceTicket {
+pub struct TicketRecord {
     pub event_id: Uuid,
     pub seat: String,
     pub face_value_cents: Option<i32>,
@@ -63,7 +63,7 @@ pub struct SourceTicket {
     pub buyer_note: Option<String>,
 }
 
-impl SourceEvent {
+impl EventRecord {
     /// A TBD event starts at 00:00 local time on its calendar date.
     pub fn get_local_start(&self, time_zone: Tz) -> NaiveDateTime {
         if self.time_tbd {
@@ -84,12 +84,12 @@ impl SourceEvent {
 
     /// A `NotPurchased` event counts as purchased while any of its tickets is in use.
     pub fn is_purchased(&self) -> bool {
-        let is_in_use = |ticket: &SourceTicket| ticket.get_display_status() != DisplayStatus::Held;
+        let is_in_use = |ticket: &TicketRecord| ticket.get_display_status() != DisplayStatus::Held;
         self.purchase_type != PurchaseType::NotPurchased || self.tickets.iter().any(is_in_use)
     }
 }
 
-impl SourceTicket {
+impl TicketRecord {
     pub fn get_display_status(&self) -> DisplayStatus {
         match self.status {
             TicketStatus::Held if self.attended => DisplayStatus::Attended,
