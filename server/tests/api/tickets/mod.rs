@@ -1,0 +1,3 @@
+mod batches;
+mod creation_and_deletion;
+mod edits;
