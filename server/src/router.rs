@@ -4,7 +4,7 @@ use std::time::Duration;
 
 use axum::Router;
 use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
-use axum::http::{Method, StatusCode, header};
+use axum::http::{HeaderValue, Method, StatusCode, header};
 use axum::middleware::{self, Next};
 use axum::response::Response;
 use tower_http::CompressionLevel;
@@ -54,6 +54,7 @@ pub fn create_router(state: AppState) -> Router {
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer(DefaultBodyLimit::max(MAX_REQUEST_BYTES))
         .layer(middleware::from_fn(enforce_timeout))
+        .layer(middleware::map_response(disable_caching))
         .layer(CompressionLayer::new().quality(GZIP_LEVEL))
         .layer(create_cors_layer(&state.config))
         .layer(trace_layer)
@@ -70,6 +71,15 @@ async fn enforce_timeout(request: Request, next: Next) -> ApiResult<Response> {
     tokio::time::timeout(REQUEST_TIMEOUT, next.run(request))
         .await
         .map_err(|_| ApiError::Timeout)
+}
+
+/// By default, a phone's HTTP stack writes a response to disk, and may reuse it for the same URL.
+async fn disable_caching(mut response: Response) -> Response {
+    response
+        .headers_mut()
+        .entry(header::CACHE_CONTROL)
+        .or_insert(HeaderValue::from_static("no-store"));
+    response
 }
 
 fn create_cors_layer(config: &Config) -> CorsLayer {
