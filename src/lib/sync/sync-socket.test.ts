@@ -69,3 +69,13 @@ it('reports its token as refused on close code 4401', () => {
 
   expect(onUnauthorized).toHaveBeenCalledWith('token-1');
 });
+
+it('closes a socket again when it opens after it was closed', () => {
+  const { sockets, closeSocket } = openSocket();
+
+  closeSocket();
+  sockets[0].listeners.open();
+
+  expect(sockets[0].close).toHaveBeenCalledTimes(2);
+  expect(sockets[0].send).not.toHaveBeenCalled();
+});

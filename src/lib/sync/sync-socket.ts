@@ -31,7 +31,11 @@ export function openSyncSocket(options: SyncSocketOptions, requestSync: () => vo
     if (token === null) return;
     const socket = options.createSocket(url);
     currentSocket = socket;
-    socket.addEventListener('open', () => socket.send(JSON.stringify({ token })));
+    socket.addEventListener('open', () => {
+      // Android ignores `close` on a socket that is still connecting.
+      if (socket === currentSocket) socket.send(JSON.stringify({ token }));
+      else socket.close();
+    });
     socket.addEventListener('message', () => {
       if (socket !== currentSocket) return;
       retryTimer.reset();
