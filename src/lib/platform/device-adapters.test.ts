@@ -42,3 +42,10 @@ it.each([
   AppState.addEventListener.mock.lastCall[1](appState);
   expect(listener).toHaveBeenCalledWith(expected);
 });
+
+it('reads the connectivity again on returning to the foreground', () => {
+  NetInfo.refresh.mockClear();
+  adapters.deviceEvents.subscribeToForeground(jest.fn());
+  AppState.addEventListener.mock.lastCall[1]('active');
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});

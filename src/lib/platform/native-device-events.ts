@@ -12,9 +12,11 @@ export function createNativeDeviceEvents(apiUrl: string): DeviceEvents {
       // `isConnected` is null while the state is unknown.
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     subscribeToForeground: (listener) => {
-      const subscription = AppState.addEventListener('change', (state) =>
-        listener(state === 'active'),
-      );
+      const subscription = AppState.addEventListener('change', (state) => {
+        // iOS does not report the network changes that happen while the app is suspended.
+        if (state === 'active') NetInfo.refresh().catch(console.error);
+        listener(state === 'active');
+      });
       return () => subscription.remove();
     },
   };
