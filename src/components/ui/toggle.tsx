@@ -1,11 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { mergeClassNames } from '@/lib/class-names';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 import { ROW_CLASSES, RowContent, type RowContentProps } from './list-row';
 import { Touchable } from './touchable';
+
+/** The track's width, less its padding and the thumb. */
+const THUMB_TRAVEL = 20;
+const THUMB_ANIMATION_MS = 150;
 
 interface ToggleProps {
   label: string;
@@ -23,6 +28,11 @@ export function Toggle({
   children,
   className = 'min-h-11 justify-center',
 }: ToggleProps): ReactElement {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: THUMB_ANIMATION_MS }) },
+    ],
+  }));
   return (
     <Touchable
       role="switch"
@@ -37,11 +47,13 @@ export function Toggle({
       {children}
       <View
         className={mergeClassNames(
-          'h-7 w-12 justify-center rounded-full px-[3px]',
-          isOn ? 'items-end bg-primary' : 'items-start bg-muted/30',
+          'h-7 w-12 flex-row items-center rounded-full px-[3px]',
+          isOn ? 'bg-primary' : 'bg-muted/30',
         )}
       >
-        <View className="size-[22px] rounded-full bg-white" />
+        <Animated.View style={thumbStyle}>
+          <View className="size-[22px] rounded-full bg-white" />
+        </Animated.View>
       </View>
     </Touchable>
   );
