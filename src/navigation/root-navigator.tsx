@@ -31,7 +31,12 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="PendingActions" component={PendingActionsScreen} />
           <Stack.Screen name="SeasonHome" component={SeasonHomeScreen} />
-          <Stack.Screen name="SeasonAnalytics" component={SeasonAnalyticsScreen} />
+          <Stack.Screen
+            name="SeasonAnalytics"
+            component={SeasonAnalyticsScreen}
+            // From iOS 26, a swipe anywhere goes back by default, which takes the drag from a chart.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="SeasonSettings" component={SeasonSettingsScreen} />
           <Stack.Screen name="PackageEventSelector" component={PackageEventSelectorScreen} />
           <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportScreen} />

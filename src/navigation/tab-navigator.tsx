@@ -33,6 +33,8 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         freezeOnBlur: true,
         tabBarAccessibilityLabel: route.name,
+        // The bar's height is fixed. iOS shows a large label on a long press instead.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: { fontFamily: fontFamilies.strong, fontSize: 11, lineHeight: 15 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
