@@ -45,13 +45,14 @@ function FakeDateTimePicker({ label, ...props }) {
   return <View accessible aria-label={label} {...props} />;
 }
 
-function createScreenAdapters(isConnected) {
+export function createScreenAdapters({ isConnected }) {
   return {
     ...createStoreAdapters({ isConnected }),
     fileExporter: { shareCsv: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     filePicker: { pickFile: jest.fn(async () => null) },
     linkSharer: { copyUrl: jest.fn(async () => {}), shareUrl: jest.fn(async () => {}) },
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
+    screenReader: { moveFocus: jest.fn() },
     DateTimePicker: FakeDateTimePicker,
   };
 }
@@ -68,7 +69,10 @@ export async function renderScreen(
   Component,
   { params, adapters: adapterOverrides, handleRequest, isSignedIn = true, ...account } = {},
 ) {
-  const adapters = { ...createScreenAdapters(handleRequest !== undefined), ...adapterOverrides };
+  const adapters = {
+    ...createScreenAdapters({ isConnected: handleRequest !== undefined }),
+    ...adapterOverrides,
+  };
   if (isSignedIn) await seedAccount(adapters, account);
   const store = await startTestStore({
     adapters,

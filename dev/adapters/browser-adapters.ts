@@ -89,6 +89,8 @@ export function createBrowserAdapters(): PlatformAdapters {
         fakes.openedSettingsCount += 1;
       },
     },
+    // A page cannot move a screen reader's cursor without taking the focus from a field.
+    screenReader: { moveFocus() {} },
     pushGateway: fakes.pushGateway,
     DateTimePicker: BrowserDateTimePicker,
     generateId: randomUUID,

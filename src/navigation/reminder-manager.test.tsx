@@ -8,7 +8,7 @@ import { AppContext } from '@/store/app-context';
 
 import { ReminderManager } from './reminder-manager';
 import { buildSeasonData } from '../../test/fixtures';
-import { createStoreAdapters } from '../../test/memory-adapters';
+import { createScreenAdapters } from '../../test/render-screen';
 import { seedAccount, startTestStore } from '../../test/test-store';
 
 const Stack = createNativeStackNavigator();
@@ -25,7 +25,7 @@ async function launchApp({
   isSignedIn = true,
   ...account
 } = {}) {
-  const adapters = createStoreAdapters({ isConnected: false });
+  const adapters = createScreenAdapters({ isConnected: false });
   const pushGateway = Object.assign(adapters.pushGateway, gateway);
   if (isSignedIn) await seedAccount(adapters, { seasons: [buildSeasonData()], ...account });
   const store = await startTestStore({ adapters });

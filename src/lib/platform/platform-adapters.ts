@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { PushGateway } from './push-gateway';
 
@@ -51,6 +52,10 @@ export interface SystemSettings {
   openAppSettings(): Promise<void>;
 }
 
+export interface ScreenReader {
+  moveFocus(element: HostInstance): void;
+}
+
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   /** The accessibility label. */
@@ -68,6 +73,7 @@ export interface PlatformAdapters {
   filePicker: FilePicker;
   linkSharer: LinkSharer;
   systemSettings: SystemSettings;
+  screenReader: ScreenReader;
   pushGateway: PushGateway;
   /** An inline control that shows `value` and opens the platform's picker. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -14,8 +14,7 @@ export async function readEntries(
   storage: KeyValueStorage,
   prefix: string,
 ): Promise<[name: string, json: string][]> {
-  const keys = await listKeys(storage, prefix);
-  const entries = keys.length === 0 ? [] : await storage.multiGet(keys);
+  const entries = await storage.multiGet(await listKeys(storage, prefix));
   return entries.flatMap(([key, json]) =>
     json === null ? [] : [[key.slice(prefix.length), json]],
   );
