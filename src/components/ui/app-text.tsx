@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { mergeClassNames } from '@/lib/class-names';
@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
 });
 
 export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: TextColor;
   /** Gives all digits one width, for amounts in columns. The figure variants always do. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { mergeClassNames } from '@/lib/class-names';
 
 import { AppText } from './app-text';
@@ -17,9 +18,11 @@ interface BannerProps {
 }
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
+  const isAlert = tone === 'error';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       className={mergeClassNames(
         'min-h-14 flex-row items-center gap-3 rounded-card px-3.5 py-2.5',
         TINT_CLASSES[tone],

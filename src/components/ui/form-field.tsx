@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { mergeClassNames } from '@/lib/class-names';
 
 import { AppText } from './app-text';
@@ -24,12 +25,13 @@ export function FormField({
   className,
   children,
 }: FormFieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View className={mergeClassNames('gap-1.5', className)}>
       {!isLabelHidden && <AppText variant="secondaryStrong">{label}</AppText>}
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="error">
+        <AppText role="alert" variant="secondary" color="error">
           {error}
         </AppText>
       ) : null}

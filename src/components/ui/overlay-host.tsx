@@ -13,7 +13,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
   return (
     <View className="flex-1 overflow-hidden bg-background">
-      <View aria-hidden={hasOpenSheet} className="flex-1">
+      {/* If collapsable, each change of `aria-hidden` would reparent the native navigator. */}
+      <View collapsable={false} aria-hidden={hasOpenSheet} className="flex-1">
         {children}
       </View>
       {sheets.map((entry) => (
@@ -21,7 +22,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           {entry.content}
         </SheetEntryContext>
       ))}
-      {toast && <ToastView toast={toast} isAtTop={hasOpenSheet} />}
+      {toast && <ToastView toast={toast} hasOpenSheet={hasOpenSheet} />}
     </View>
   );
 }

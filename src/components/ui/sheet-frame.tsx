@@ -35,7 +35,10 @@ interface SheetFrameProps {
   confirmDismiss?: () => Promise<boolean>;
 }
 
-/** The backdrop, motion and dismissal gestures of a bottom sheet. */
+/**
+ * The backdrop, motion and dismissal gestures of a bottom sheet. It is not `aria-modal`, which would
+ * hide the toast from screen readers; `OverlayHost` hides the screen instead.
+ */
 export function SheetFrame({
   label,
   header,
@@ -80,7 +83,7 @@ export function SheetFrame({
     <View
       role="dialog"
       aria-label={label}
-      aria-modal={isTopSheet}
+      collapsable={false}
       aria-hidden={!isTopSheet}
       onAccessibilityEscape={dismissSheet}
       style={[StyleSheet.absoluteFill, { pointerEvents: isTopSheet ? 'auto' : 'none' }]}

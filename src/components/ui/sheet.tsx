@@ -1,10 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type Text, View } from 'react-native';
+
+import { usePlatformAdapters } from '@/store/app-context';
 
 import { AppText } from './app-text';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
+import { SHEET_ANIMATION_MS } from './overlay-store';
 import { SheetFrame } from './sheet-frame';
+import { SheetScrollView } from './sheet-scroll-view';
 import type { Tone } from './tones';
 
 interface SheetProps {
@@ -30,24 +34,31 @@ export function Sheet({
   footer,
   confirmDismiss,
 }: SheetProps): ReactElement {
+  const { screenReader } = usePlatformAdapters();
+  const headingRef = useRef<Text>(null);
+
+  // Delayed, because screen readers skip the sheet while it is transparent.
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      if (headingRef.current) screenReader.moveFocus(headingRef.current);
+    }, SHEET_ANIMATION_MS);
+    return () => clearTimeout(timeout);
+  }, [screenReader, title]);
+
   const header = (
     <View className="flex-row items-center gap-3">
       {icon && <IconTile icon={icon} tone={tone} isLarge />}
-      <AppText role="heading" variant="heading" className="flex-1">
+      <AppText ref={headingRef} role="heading" variant="heading" className="flex-1">
         {title}
       </AppText>
     </View>
   );
   return (
     <SheetFrame label={title} header={header} confirmDismiss={confirmDismiss}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        className="shrink grow-0"
-        contentContainerClassName="gap-3 px-4 pb-1"
-      >
+      <SheetScrollView>
         {message ? <AppText color="muted">{message}</AppText> : null}
         {children}
-      </ScrollView>
+      </SheetScrollView>
       {footer ? <View className="gap-2.5 px-4 pt-3">{footer}</View> : null}
     </SheetFrame>
   );

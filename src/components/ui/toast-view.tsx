@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './app-text';
@@ -14,11 +15,13 @@ const BOTTOM_OFFSET = 88;
 
 interface ToastViewProps {
   toast: Toast;
-  isAtTop: boolean;
+  hasOpenSheet: boolean;
 }
 
-export function ToastView({ toast, isAtTop }: ToastViewProps): ReactElement {
+export function ToastView({ toast, hasOpenSheet }: ToastViewProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isAtTop = hasOpenSheet || isKeyboardVisible;
   const { message, isError, action } = toast;
 
   useEffect(() => {
@@ -33,13 +36,15 @@ export function ToastView({ toast, isAtTop }: ToastViewProps): ReactElement {
   return (
     <View
       role="status"
-      className="absolute inset-x-4 min-h-12 flex-row items-center gap-2.5 rounded-button bg-foreground pl-3.5"
+      className="absolute inset-x-4 min-h-12 flex-row items-center rounded-button bg-foreground pl-3.5"
       style={isAtTop ? { top: insets.top + 8 } : { bottom: insets.bottom + BOTTOM_OFFSET }}
     >
-      <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="background" />
-      <AppText variant="secondaryStrong" color="background" className="flex-1 py-2.5 pr-2">
-        {message}
-      </AppText>
+      <View className="flex-1 flex-row items-center gap-2 py-2.5 pr-2">
+        {isError && <Icon name="alert-circle" color="background" />}
+        <AppText variant="secondaryStrong" color="background" className="flex-1">
+          {message}
+        </AppText>
+      </View>
       {action && (
         <Touchable
           label={action.label}
@@ -47,13 +52,20 @@ export function ToastView({ toast, isAtTop }: ToastViewProps): ReactElement {
             hideToast();
             action.onPress();
           }}
-          className="justify-center self-stretch border-l border-background/20 px-4"
+          className="justify-center self-stretch border-x border-background/20 px-3"
         >
           <AppText variant="bodyStrong" color="background">
             {action.label}
           </AppText>
         </Touchable>
       )}
+      <Touchable
+        label="Hide message"
+        onPress={hideToast}
+        className="w-11 items-center justify-center self-stretch"
+      >
+        <Icon name="close" color="background" />
+      </Touchable>
     </View>
   );
 }
