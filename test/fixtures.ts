@@ -1,7 +1,7 @@
-export const FUTURE_START = '2999-01-19T03:30:00Z';
-export const PAST_START = '2020-01-19T03:30:00Z';
 /** Builders of valid rows. Each takes overrides, so that a test states only what it depends on. */
 
+export const FUTURE_START = '2999-01-19T03:30:00Z';
+export const PAST_START = '2020-01-19T03:30:00Z';
 const NEVER_EDITED = '1970-01-01T00:00:00Z';
 let idCounter = 0;
 

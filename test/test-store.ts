@@ -68,7 +68,7 @@ export async function seedAccount(adapters, { preferences = {}, ...account } = {
  * Returns an axios adapter that passes `{ method, url, body, params, authorization }` to
  * `handleRequest`. That returns `{ status = 200, data }`, or nothing for a network error.
  */
-function createHttpAdapter(handleRequest) {
+export function createHttpAdapter(handleRequest) {
   return async (config) => {
     const reply = await handleRequest({
       method: config.method.toUpperCase(),

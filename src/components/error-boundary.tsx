@@ -1,3 +1,4 @@
+import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 
@@ -15,6 +16,8 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
   override componentDidCatch(): void {
     SplashScreen.hide();
+    // Otherwise a restart would open the link that led to the error.
+    clearInitialURL();
   }
 
   override render(): ReactNode {

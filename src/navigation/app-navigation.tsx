@@ -1,4 +1,5 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect, useMemo } from 'react';
 
@@ -23,6 +24,8 @@ export function AppNavigation(): ReactElement | null {
 
   // A sheet or an Undo toast must not outlive its session.
   useEffect(() => (isSignedIn ? clearOverlays : undefined), [isSignedIn]);
+  // Android can mount the app again in the same process, which must not reopen the last link.
+  useEffect(() => clearInitialURL, []);
 
   if (sessionStatus === 'loading') return null;
   return (

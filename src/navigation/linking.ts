@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 
 import type { RootStackParamList } from './routes';
 
@@ -7,6 +7,8 @@ import type { RootStackParamList } from './routes';
 export function createLinkingOptions(isSignedIn: boolean): LinkingOptions<RootStackParamList> {
   return {
     prefixes: [createURL('/')],
+    // The default gives up after 150 ms, which a cold start can exceed, and cannot be cleared.
+    getInitialURL: getLinkingURL,
     config: {
       initialRouteName: isSignedIn ? 'Tabs' : 'SignIn',
       screens: {
