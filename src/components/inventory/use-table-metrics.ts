@@ -5,6 +5,7 @@ import { COLUMN_LABELS } from '@/domain/inventory/columns';
 import { getShortOpponent } from '@/domain/inventory/sheet-labels';
 import type { InventorySheet } from '@/domain/inventory/sheet-model';
 import { listScrollingColumns, type TableColumn } from '@/domain/inventory/table-layout';
+import { useIsFirstRender } from '@/hooks/use-is-first-render';
 
 export interface SizedColumn extends TableColumn {
   width: number;
@@ -18,6 +19,8 @@ export interface TableMetrics {
 }
 
 const MAX_FONT_SCALE = 2;
+/** Enough to fill the widest phone beside the fixed column. */
+const FIRST_RENDER_COLUMN_COUNT = 5;
 const DATE_WIDTH = 54;
 const MAX_FIXED_WINDOW_FRACTION = 0.54;
 const FIXED_CELL_PADDING = 16;
@@ -53,7 +56,7 @@ function getOpponentWidth({ events }: InventorySheet): number {
 /** Sizes the columns up front, because the rows of a virtualized list are laid out one by one. */
 export function useTableMetrics(sheet: InventorySheet, hasTotalsRow: boolean): TableMetrics {
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  return useMemo(() => {
+  const metrics = useMemo(() => {
     const scale = Math.min(fontScale, MAX_FONT_SCALE);
     const fixedWidth = (DATE_WIDTH + getOpponentWidth(sheet)) * scale + FIXED_CELL_PADDING;
     return {
@@ -65,4 +68,8 @@ export function useTableMetrics(sheet: InventorySheet, hasTotalsRow: boolean): T
       })),
     };
   }, [sheet, hasTotalsRow, fontScale, windowWidth]);
+
+  return useIsFirstRender()
+    ? { ...metrics, columns: metrics.columns.slice(0, FIRST_RENDER_COLUMN_COUNT) }
+    : metrics;
 }

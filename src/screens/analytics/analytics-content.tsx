@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { buildAnalytics } from '@/domain/analytics/build-analytics';
 import type { SeasonData } from '@/domain/models';
+import { useIsFirstRender } from '@/hooks/use-is-first-render';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { useAppState } from '@/store/app-context';
 
@@ -58,6 +59,7 @@ export function AnalyticsContent({
   const saveChanges = useSaveChanges();
   const [range, setRange] = useState<Range>('season');
   const [isAllTimeNetCostOn, setIsAllTimeNetCostOn] = useState(true);
+  const isFirstRender = useIsFirstRender();
   const isAllTime = range === 'allTime';
   const analytics = useMemo(
     () => buildAnalytics(isAllTime ? seasons : [seasonData]),
@@ -108,8 +110,8 @@ export function AnalyticsContent({
           <ProfitChart soldEvents={analytics.soldEvents} />
         </Fragment>
       )}
-      <KeyFigures analytics={analytics} />
-      <StatusBreakdown ticketCounts={analytics.totals.ticketCounts} />
+      {!isFirstRender && <KeyFigures analytics={analytics} />}
+      {!isFirstRender && <StatusBreakdown ticketCounts={analytics.totals.ticketCounts} />}
     </ScreenScrollView>
   );
 }

@@ -14,6 +14,7 @@ import type { EventWithTickets, SeasonData, Ticket } from '@/domain/models';
 import { getDisplayStatus } from '@/domain/ticket-status';
 import { summarizeTicket } from '@/domain/tickets/ticket-summary';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsFirstRender } from '@/hooks/use-is-first-render';
 import { mergeClassNames } from '@/lib/class-names';
 import { useAppActions } from '@/store/app-context';
 
@@ -109,13 +110,17 @@ function DeletedSeatRow({ eventId, seat }: { eventId: string; seat: string }): R
   );
 }
 
+const FIRST_RENDER_SEAT_COUNT = 5;
+
 interface SeatRowsProps {
   seasonData: SeasonData;
   event: EventWithTickets;
 }
 
 export function SeatRows({ seasonData, event }: SeatRowsProps): ReactElement[] {
-  return seasonData.season.seats.map((seat, index) => {
+  const { seats } = seasonData.season;
+  const renderedSeats = useIsFirstRender() ? seats.slice(0, FIRST_RENDER_SEAT_COUNT) : seats;
+  return renderedSeats.map((seat, index) => {
     const ticket = event.tickets.find((candidate) => candidate.seat === seat);
     return (
       <View key={seat}>

@@ -2,25 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 
-import type { SeasonData } from '@/domain/models';
+import type { EventWithTickets, SeasonData } from '@/domain/models';
 import { buildMonthListItems, type MonthListItem } from '@/domain/seasons/event-list';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 
 import { NoEventsState, NoVisibleEventsState } from './empty-states';
 import { EventListControls } from './event-list-controls';
-import { EventRow } from './event-row';
+import { estimateRowHeight, EventRow } from './event-row';
 import { SeasonSummary } from './season-summary';
 import type { EventListView } from './use-event-list-view';
 import type { EventSelection } from './use-event-selection';
 
 /** The scroll offset at which the summary card's headline figure leaves the screen. */
 const COLLAPSE_OFFSET = 130;
-/** Fills the first screen; the section header counts as one item. */
-const INITIAL_ITEM_COUNT = 10;
+/** The height that is left for rows below the summary, on a tall phone. */
+const FIRST_SCREEN_HEIGHT = 400;
 /** In screen heights. The default of 21 would mount a whole baseball season. */
 const RENDER_WINDOW_SIZE = 5;
 
 const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: 24 } });
+
+/** Counts the items that fill the first screen. The section header is one of them. */
+function countInitialItems(events: readonly EventWithTickets[]): number {
+  let height = 0;
+  const lastIndex = events.findIndex((event) => {
+    height += estimateRowHeight(event);
+    return height >= FIRST_SCREEN_HEIGHT;
+  });
+  // When all rows fit, the section footer, which holds the empty state, is rendered too.
+  return (lastIndex === -1 ? events.length : lastIndex) + 2;
+}
 
 interface EventListProps {
   seasonData: SeasonData;
@@ -68,7 +79,7 @@ export function EventList({
       ref={listRef}
       sections={sections}
       keyExtractor={({ event }) => event.id}
-      initialNumToRender={INITIAL_ITEM_COUNT}
+      initialNumToRender={countInitialItems(view.visibleEvents)}
       windowSize={RENDER_WINDOW_SIZE}
       stickySectionHeadersEnabled
       contentContainerStyle={styles.content}

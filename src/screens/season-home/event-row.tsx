@@ -31,6 +31,11 @@ const MIN_WIDTH_FOR_LOGO = 360;
 const MIN_WIDTH_FOR_INLINE_CHIPS = 300;
 const MAX_STACKED_CHIP_COUNT = 2;
 
+export function estimateRowHeight(event: EventWithTickets): number {
+  if (!isEventPurchased(event)) return 44;
+  return event.tickets.length > MAX_STACKED_CHIP_COUNT ? 100 : 68;
+}
+
 interface EventContentProps {
   event: EventWithTickets;
   opponentTeam: Team | undefined;
