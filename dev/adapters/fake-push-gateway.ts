@@ -5,7 +5,7 @@ export class FakePushGateway implements PushGateway {
   readonly scheduledReminders = new Map<string, PushReminder>();
   /** The event of the notification whose tap launched the app. */
   launchEventId: string | null = null;
-  private readonly tapListeners = new Set<(eventId: string) => void>();
+  private readonly tapListeners = new Set<(eventId: string | null) => void>();
 
   constructor(public permission: PushPermission = 'granted') {}
 
@@ -34,7 +34,7 @@ export class FakePushGateway implements PushGateway {
     return [...this.scheduledReminders.keys()];
   }
 
-  subscribeToTaps(listener: (eventId: string) => void): () => void {
+  subscribeToTaps(listener: (eventId: string | null) => void): () => void {
     if (this.launchEventId !== null) listener(this.launchEventId);
     this.launchEventId = null;
     this.tapListeners.add(listener);

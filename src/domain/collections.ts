@@ -22,3 +22,7 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}

@@ -39,7 +39,7 @@ async function launchApp({
         >
           <OverlayHost>
             <Stack.Navigator initialRouteName={routeName}>
-              {['Seasons', 'AddSeason', 'EventDetail'].map((name) => (
+              {['Seasons', 'AddSeason', 'EventDetail', 'PendingActions'].map((name) => (
                 <Stack.Screen key={name} name={name} component={EmptyScreen} />
               ))}
             </Stack.Navigator>
@@ -70,6 +70,12 @@ describe('a tapped notification', () => {
     act(() => pushGateway.tapReminder({ eventId: 'event-1' }));
     act(() => pushGateway.tapReminder({ eventId: 'event-1' }));
     expect(listRoutes()).toEqual(['Seasons', 'event-1']);
+  });
+
+  it('opens To do for a summary', async () => {
+    const { pushGateway, listRoutes } = await launchApp();
+    act(() => pushGateway.tapReminder({ eventId: null }));
+    expect(listRoutes()).toEqual(['Seasons', 'PendingActions']);
   });
 
   it('opens its game from a cold start', async () => {

@@ -25,8 +25,9 @@ function useNotificationTaps(navigationRef: NavigationRef, isNavigationReady: bo
   const { state } = useAppStore();
   const { pushGateway } = usePlatformAdapters();
 
-  const openEvent = useEffectEvent((eventId: string) => {
+  const openReminder = useEffectEvent((eventId: string | null) => {
     if (state.getState().sessionStatus !== 'signedIn') return;
+    if (eventId === null) return navigationRef.navigate('PendingActions');
     const { name, params = {} } = navigationRef.getCurrentRoute() ?? {};
     if (name === 'EventDetail' && 'eventId' in params && params.eventId === eventId) return;
     // `navigate` would replace another event that is open, and with it the way back.
@@ -34,7 +35,7 @@ function useNotificationTaps(navigationRef: NavigationRef, isNavigationReady: bo
   });
 
   useEffect(() => {
-    if (isNavigationReady) return pushGateway.subscribeToTaps((eventId) => openEvent(eventId));
+    if (isNavigationReady) return pushGateway.subscribeToTaps((eventId) => openReminder(eventId));
   }, [isNavigationReady, pushGateway]);
 }
 

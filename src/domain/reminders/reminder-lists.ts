@@ -1,8 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { groupBy } from '../collections';
 import type { AccountData } from '../models';
 import { planReminders } from './plan-reminders';
-import type { Reminder, StoredReminder } from './reminder-model';
+import { getReminderKey, type Reminder, type StoredReminder } from './reminder-model';
 
 const RECENT_PERIOD_MS = 30 * millisecondsInDay;
 
@@ -27,6 +28,14 @@ export function listPendingReminders(
   return plan.filter(
     ({ fireAtMs, ticketId }) => fireAtMs > nowMs && !remindedTicketIds.has(ticketId),
   );
+}
+
+/** Returns the reminders of each notification. `unpriced` ones that fire together share one. */
+export function groupByNotification(reminders: readonly Reminder[]): Reminder[][] {
+  const groups = groupBy(reminders, (reminder) =>
+    reminder.kind === 'unpriced' ? String(reminder.fireAtMs) : getReminderKey(reminder),
+  );
+  return [...groups.values()];
 }
 
 /** Joins each of `storedReminders` to its event. One whose event was deleted is left out. */

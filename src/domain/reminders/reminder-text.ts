@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+import { sumBy } from '../collections';
 import { formatEventDateTime, formatTime, formatWeekdayDate } from '../date-format';
 import { getEventStart } from '../event-time';
 import { findOpponentTeam, formatCount, formatMatchup, formatSeatLocation } from '../labels';
@@ -46,6 +47,18 @@ export function formatReminderBody({ event, seasonData, kind, ticketCount }: Rem
     case 'unpriced':
       return `${eventText}. Your profit on ${formatCount(ticketCount, 'sold ticket')} is an estimate.`;
   }
+}
+
+/** Formats the single notification that replaces the `unpriced` reminders of several events. */
+export function formatUnpricedSummary(reminders: readonly Reminder[]): {
+  title: string;
+  body: string;
+} {
+  const ticketCount = sumBy(reminders, (reminder) => reminder.ticketCount);
+  return {
+    title: `No face value for ${formatCount(reminders.length, 'game')}`,
+    body: `Your profit on ${formatCount(ticketCount, 'sold ticket')} is an estimate.`,
+  };
 }
 
 /** Formats as `Today · 7:30 PM` or `Fri, Jan 15 · 1:00 PM`. */

@@ -105,6 +105,13 @@ describe('subscribeToTaps', () => {
     expect(listener.mock.calls).toEqual([['event-1']]);
   });
 
+  it('reports null for a tapped summary', async () => {
+    await gateway.schedule({ ...REMINDER, eventId: null });
+    gateway.subscribeToTaps(listener);
+    emitResponse(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.data);
+    expect(listener.mock.calls).toEqual([[null]]);
+  });
+
   it('reports the tap that launched the app, and clears it', () => {
     Notifications.getLastNotificationResponse.mockReturnValueOnce(
       buildResponse({ eventId: 'event-1' }),
@@ -114,7 +121,7 @@ describe('subscribeToTaps', () => {
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 
-  it('ignores a notification that names no event', () => {
+  it('ignores a notification that is not a reminder', () => {
     gateway.subscribeToTaps(listener);
     emitResponse(undefined);
     expect(listener).not.toHaveBeenCalled();

@@ -49,7 +49,7 @@ export function createExpoPushGateway(): PushGateway {
       await createAndroidChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, data: { eventId } },
+        content: { title, body, data: eventId === null ? { isSummary: true } : { eventId } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: fireAt,
@@ -64,10 +64,10 @@ export function createExpoPushGateway(): PushGateway {
     },
     subscribeToTaps(listener) {
       const handleResponse = (response: Notifications.NotificationResponse | null): void => {
-        const eventId = response?.notification.request.content.data?.eventId;
-        if (typeof eventId !== 'string') return;
+        const { eventId, isSummary } = response?.notification.request.content.data ?? {};
+        if (typeof eventId !== 'string' && !isSummary) return;
         Notifications.clearLastNotificationResponse();
-        listener(eventId);
+        listener(typeof eventId === 'string' ? eventId : null);
       };
       handleResponse(Notifications.getLastNotificationResponse());
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -2,7 +2,8 @@ export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface PushReminder {
   id: string;
-  eventId: string;
+  /** Null for a summary of the reminders of several events. */
+  eventId: string | null;
   fireAt: Date;
   title: string;
   body: string;
@@ -19,5 +20,5 @@ export interface PushGateway {
   cancel(id: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   /** Reports each tapped notification, including the one that launched the app. */
-  subscribeToTaps(listener: (eventId: string) => void): () => void;
+  subscribeToTaps(listener: (eventId: PushReminder['eventId']) => void): () => void;
 }

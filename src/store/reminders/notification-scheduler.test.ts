@@ -83,6 +83,34 @@ it('refills to 60 on return to the foreground', async () => {
   expect(gateway.scheduledReminders.size).toBe(60);
 });
 
+describe('sales without a face value', () => {
+  function buildSoldEvents(eventCount) {
+    const sale = buildSale(12000, { statusDetailsUpdatedAt: NOW.toISOString() });
+    return buildDailyEvents(eventCount).map((event) => ({ ...event, tickets: [sale, sale] }));
+  }
+
+  it('share one notification when their reminders fire together', async () => {
+    const { gateway } = await startScheduler({ events: buildSoldEvents(50) });
+    expect(gateway.fireDueReminders(addHoursToNow(24))).toMatchObject([
+      {
+        eventId: null,
+        title: 'No face value for 50 games',
+        body: 'Your profit on 100 sold tickets is an estimate.',
+      },
+    ]);
+  });
+
+  it('leave the other 59 notifications to game reminders', async () => {
+    const { listScheduled } = await startScheduler({ events: buildSoldEvents(81) });
+    expect(listScheduled('title').filter((title) => /game tomorrow/.test(title))).toHaveLength(59);
+  });
+
+  it('name their game when there is only one', async () => {
+    const { gateway, event } = await startScheduler({ events: buildSoldEvents(1) });
+    expect(gateway.fireDueReminders(addHoursToNow(24))).toMatchObject([{ eventId: event.id }]);
+  });
+});
+
 it('cancels the unsold reminder of a game that is sold offline', async () => {
   const { event, saveChanges, listScheduled } = await startScheduler();
   await saveChanges(sellTickets(event.tickets));

@@ -2,9 +2,9 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Team } from '@/domain/models';
 import { planReminders } from '@/domain/reminders/plan-reminders';
-import { listPendingReminders } from '@/domain/reminders/reminder-lists';
+import { groupByNotification, listPendingReminders } from '@/domain/reminders/reminder-lists';
 import { getReminderKey, type Reminder } from '@/domain/reminders/reminder-model';
-import { formatReminderBody, formatReminderTitle } from '@/domain/reminders/reminder-text';
+import { formatReminderBody, formatReminderTitle, formatUnpricedSummary } from '@/domain/reminders/reminder-text';
 import type { PushGateway, PushReminder } from '@/lib/platform/push-gateway';
 
 import type { AppState } from '../app-state';
@@ -17,12 +17,16 @@ const MIN_LEAD_MS = 2000;
 const MAX_DELIVERY_DELAY_MS = millisecondsInHour;
 
 /** The id includes the text, so comparing ids also detects a notification whose text is outdated. */
-function toPushReminder(reminder: Reminder, teamsById: Record<string, Team>): PushReminder {
-  const title = formatReminderTitle(reminder, teamsById);
-  const body = formatReminderBody(reminder);
+function toPushReminder(reminders: Reminder[], teamsById: Record<string, Team>): PushReminder {
+  const [reminder] = reminders;
+  if (!reminder) throw new Error('reminders must not be empty');
+  const isSummary = reminders.length > 1;
+  const { title, body } = isSummary
+    ? formatUnpricedSummary(reminders)
+    : { title: formatReminderTitle(reminder, teamsById), body: formatReminderBody(reminder) };
   return {
     id: `${getReminderKey(reminder)}/${title}/${body}`,
-    eventId: reminder.event.id,
+    eventId: isSummary ? null : reminder.event.id,
     fireAt: new Date(reminder.fireAtMs),
     title,
     body,
@@ -38,12 +42,12 @@ function listExpectedNotifications(
     return [];
   }
   const earliestMs = nowMs - MAX_DELIVERY_DELAY_MS;
+  const pendingReminders = listPendingReminders(planReminders(data), storedReminders, earliestMs);
   const notifications: PushReminder[] = [];
-  for (const reminder of listPendingReminders(planReminders(data), storedReminders, earliestMs)) {
-    const notification = toPushReminder(reminder, data.teamsById);
-    if (reminder.fireAtMs >= nowMs + MIN_LEAD_MS || scheduledIds.has(notification.id)) {
-      notifications.push(notification);
-    }
+  for (const reminders of groupByNotification(pendingReminders)) {
+    const notification = toPushReminder(reminders, data.teamsById);
+    const isSchedulable = notification.fireAt.getTime() >= nowMs + MIN_LEAD_MS;
+    if (isSchedulable || scheduledIds.has(notification.id)) notifications.push(notification);
     if (notifications.length === MAX_NOTIFICATION_COUNT) break;
   }
   return notifications;
