@@ -3,6 +3,7 @@ import { layOutPdf } from './pdf-layout';
 import { PRESETS } from './presets';
 import { formatSheetFileName } from './sheet-labels';
 import { renderSheetPdf } from './sheet-pdf';
+import { buildSale } from '../../../test/fixtures';
 import { buildTestSheet } from '../../../test/sheet-fixtures';
 
 function buildEvents(ticket) {
@@ -35,6 +36,31 @@ it('fits fewer rows on a page when notes wrap', () => {
       .pages[0].length;
 
   expect(countFirstPageRows('One\nTwo\nThree')).toBeLessThan(countFirstPageRows('One Two Three'));
+});
+
+describe('a sheet with every column', () => {
+  const ticket = buildSale(25_000, {
+    faceValueCents: 8000,
+    platform: 'Ticketmaster',
+    recipientName: 'Neighbor',
+    buyerNote: 'Transferred by phone on the morning of the game',
+  });
+
+  it('has a font of at least 7 pt', () => {
+    const sheet = buildTestSheet({ columns: ALL_COLUMNS }, { events: buildEvents(ticket) });
+
+    expect(layOutPdf(sheet).fontSizePt).toBeGreaterThanOrEqual(7);
+  });
+
+  it('names a game on each page that has its tickets', () => {
+    const events = [{ isPostponed: true, tickets: Array(20).fill(ticket) }];
+    const sheet = buildTestSheet({ columns: ALL_COLUMNS }, { events });
+
+    const pages = renderSheetPdf(sheet).html.split('<section>').slice(1);
+
+    const heading = expect.stringMatching(/Nuggets<.b> · 7:30 PM · Home · TD Garden <mark>Postponed/);
+    expect(pages).toEqual([heading, heading]);
+  });
 });
 
 it('escapes the holder’s text', () => {

@@ -2,6 +2,7 @@ import { COLUMN_LABELS } from './columns';
 import { formatValue } from './format-value';
 import {
   CELL_PADDING_LENGTH,
+  getTableLength,
   layOutPdf,
   LINE_HEIGHT_EM,
   type PdfColumn,
@@ -15,16 +16,18 @@ import {
   formatSheetSubtitle,
   formatSheetSummary,
 } from './sheet-labels';
-import type { InventorySheet, SheetValue } from './sheet-model';
+import type { InventorySheet, SheetColumn, SheetValue } from './sheet-model';
 import { hasTotals, type TableRow } from './table-layout';
 import { schemeColors } from '../../../theme.config';
+
+const HEADING_DETAIL_COLUMNS: readonly SheetColumn[] = ['time', 'homeAway', 'venue'];
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 function renderStyles({ isLandscape, fontSizePt }: PdfLayout): string {
-  const { accent, border, error, foreground, muted, primary, success } = schemeColors;
+  const { accent, border, error, foreground, muted, primary, success, surface } = schemeColors;
   return `
     @page { size: letter ${isLandscape ? 'landscape' : 'portrait'}; margin: 36pt; }
     * { margin: 0; box-sizing: border-box; -webkit-text-size-adjust: none; }
@@ -42,6 +45,8 @@ function renderStyles({ isLandscape, fontSizePt }: PdfLayout): string {
     th { color: ${muted.light}; vertical-align: bottom; overflow-wrap: normal; }
     .amount + :not(.amount) { padding-left: 0.8em; }
     .event-start { border-top: 0.5pt solid ${border.light}; }
+    .event-heading { background: ${surface.light}; -webkit-print-color-adjust: exact; }
+    .event-heading mark { display: inline; }
     .totals { border-top: 1pt solid ${primary.light}; font-weight: bold; }
     .amount { text-align: right; white-space: nowrap; }
     th.amount { white-space: normal; }
@@ -58,21 +63,43 @@ function renderCell({ column, isAmount }: PdfColumn, value: SheetValue, suffixHt
   return isAmount ? `<td class="amount">${html}</td>` : `<td>${html}</td>`;
 }
 
-function renderRow({ event, values, isFirstOfEvent }: TableRow, columns: PdfColumn[]): string {
-  const labelHtml = event.disruptionLabel
-    ? `<mark>${escapeHtml(event.disruptionLabel)}</mark>`
-    : '';
-  const cells = columns.map((column) =>
-    renderCell(column, values[column.index] ?? null, column.column === 'opponent' ? labelHtml : ''),
+function renderDisruption({ event: { disruptionLabel } }: TableRow): string {
+  return disruptionLabel === null ? '' : `<mark>${escapeHtml(disruptionLabel)}</mark>`;
+}
+
+function renderCells(row: TableRow, columns: PdfColumn[]): string {
+  return columns
+    .map((column) => {
+      const suffixHtml = column.column === 'opponent' ? renderDisruption(row) : '';
+      return renderCell(column, row.values[column.index] ?? null, suffixHtml);
+    })
+    .join('');
+}
+
+/** Section and row are left out, because the title of each page has them. */
+function renderEventHeading(sheet: InventorySheet, row: TableRow, columnCount: number): string {
+  const details = HEADING_DETAIL_COLUMNS.flatMap(
+    (column) => row.values[sheet.columns.indexOf(column)] ?? [],
   );
-  return `<tr${isFirstOfEvent ? ' class="event-start"' : ''}>${cells.join('')}</tr>`;
+  const detailsHtml = escapeHtml(['', ...details].join(' · '));
+  return `<tr class="event-heading"><td colspan="${columnCount}"><b>${escapeHtml(row.event.opponent)}</b>${detailsHtml} ${renderDisruption(row)}</td></tr>`;
+}
+
+function renderRows(sheet: InventorySheet, rows: TableRow[], layout: PdfLayout): string {
+  const { columns, hasEventHeadings } = layout;
+  return rows
+    .map((row, index) => {
+      const cellsHtml = renderCells(row, columns);
+      if (!row.isFirstOfEvent && index > 0) return `<tr>${cellsHtml}</tr>`;
+      return hasEventHeadings
+        ? `${renderEventHeading(sheet, row, columns.length)}<tr>${cellsHtml}</tr>`
+        : `<tr class="event-start">${cellsHtml}</tr>`;
+    })
+    .join('');
 }
 
 function renderHeaderRow(columns: PdfColumn[]): string {
-  const tableLength = columns.reduce(
-    (sum, { lineLength }) => sum + lineLength + CELL_PADDING_LENGTH,
-    0,
-  );
+  const tableLength = getTableLength(columns);
   const cells = columns.map(({ column, isAmount, lineLength }) => {
     const widthPercent = ((100 * (lineLength + CELL_PADDING_LENGTH)) / tableLength).toFixed(2);
     return `<th${isAmount ? ' class="amount"' : ''} style="width: ${widthPercent}%">${COLUMN_LABELS[column]}</th>`;
@@ -80,14 +107,17 @@ function renderHeaderRow(columns: PdfColumn[]): string {
   return `<tr>${cells.join('')}</tr>`;
 }
 
+/** The label spans the columns before the first amount, of which the date is always one. */
 function renderTotalsRow(columns: PdfColumn[]): string {
-  const cells = columns.map((column) =>
-    renderCell(column, column.totalCents, column.column === 'opponent' ? 'Total, all pages' : ''),
-  );
-  return `<tr class="totals">${cells.join('')}</tr>`;
+  const labelColumnCount = columns.findIndex(({ isAmount }) => isAmount);
+  const cells = columns
+    .slice(labelColumnCount)
+    .map((column) => renderCell(column, column.totalCents));
+  return `<tr class="totals"><td colspan="${labelColumnCount}">Total, all pages</td>${cells.join('')}</tr>`;
 }
 
-function renderPages(sheet: InventorySheet, { columns, pages }: PdfLayout): string[] {
+function renderPages(sheet: InventorySheet, layout: PdfLayout): string[] {
+  const { columns, pages } = layout;
   const titleHtml = `<header>
     <div><h1>${escapeHtml(sheet.team.name)}</h1>${escapeHtml(formatSheetSubtitle(sheet))}</div>
     <div><h2>${formatSheetSummary(sheet)}</h2>${escapeHtml(formatSheetDateLine(sheet))}</div>
@@ -98,7 +128,7 @@ function renderPages(sheet: InventorySheet, { columns, pages }: PdfLayout): stri
 
   return pages.map(
     (rows, pageIndex) => `<section>${titleHtml}
-      <table><thead>${headerHtml}</thead><tbody>${rows.map((row) => renderRow(row, columns)).join('')}${totalsHtml}</tbody></table>
+      <table><thead>${headerHtml}</thead><tbody>${renderRows(sheet, rows, layout)}${totalsHtml}</tbody></table>
       <footer><p>${profitNote}Made with Homestand. ${AFFILIATION_NOTE}</p><p>Page ${pageIndex + 1} of ${pages.length}</p></footer>
     </section>`,
   );

@@ -20,7 +20,7 @@ export interface TableRow {
   isFirstOfEvent: boolean;
 }
 
-const EVENT_DETAIL_COLUMNS: readonly SheetColumn[] = [
+export const EVENT_DETAIL_COLUMNS: readonly SheetColumn[] = [
   'time',
   'homeAway',
   'venue',
