@@ -12,9 +12,9 @@ const USAGE = `Prints, as JSON, what importing a CSV or TSV file into a sample s
 
 Usage: npm run --silent dev:spreadsheet -- <file>`;
 
-/** Omits the number of a placed row, so that equivalent files print the same output. */
+/** Omits the number of a matched row, so that equivalent files print the same output. */
 function describeRow(row: PreviewRow): object {
-  if (row.kind === 'unplaced') return { rowNumber: row.rowNumber, reason: row.reason };
+  if (row.kind === 'unmatched') return { rowNumber: row.rowNumber, reason: row.reason };
   return {
     date: formatIsoDate(getEventStart(row.event)),
     opponent: row.event.opponent,

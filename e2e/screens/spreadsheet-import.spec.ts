@@ -47,9 +47,9 @@ test('Import a spreadsheet', async ({ account, openApp }) => {
   await page.getByText('Given', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-rows');
 
-  await page.getByRole('radio', { name: /^Not placed/ }).click();
+  await page.getByRole('radio', { name: /^Not matched/ }).click();
   await page.getByText(/Use numbers only/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'import-unplaced');
+  await captureScreen(page, 'import-unmatched');
 
   await page.getByRole('button', { name: /^Choose game/ }).click();
   await captureScreen(page, 'import-choose-game');

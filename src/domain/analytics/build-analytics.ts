@@ -1,5 +1,6 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { sumBy } from '../collections';
 import type { SeasonData } from '../models';
 import {
   getSaleProfit,
@@ -29,10 +30,6 @@ export interface Analytics {
   costPerAttendedEventCents: number | null;
   /** The cost of the package's tickets minus the package cost; 0 while no face value is entered. */
   faceValueDifferenceCents: number;
-}
-
-function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 function sumTotals(seasons: readonly SeasonData[]): Analytics['totals'] {

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { formatCount, formatSeats } from '../labels';
 import { formatCompactCents } from '../money';
 import { PRESETS } from './presets';
@@ -71,29 +72,14 @@ function buildEntry(sheet: InventorySheet, event: SheetEvent, rows: SheetValue[]
   };
 }
 
-/** Returns the groups in the order of their first items. */
-function groupByKey<Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
 /** Within a game, only the list price and the seat can differ between rows. */
 function mergeRows(sheet: InventorySheet, event: SheetEvent): ListingEntry[] {
-  const groups = groupByKey(event.rows, (row) => getValue(sheet, row, 'listPrice'));
+  const groups = groupBy(event.rows, (row) => String(getValue(sheet, row, 'listPrice')));
   return [...groups.values()].map((rows) => buildEntry(sheet, event, rows));
 }
 
 export function buildListing(sheet: InventorySheet): ListingMonth[] {
-  const months = groupByKey(sheet.events, (event) => `${event.date.slice(0, -2)}01`);
+  const months = groupBy(sheet.events, (event) => `${event.date.slice(0, -2)}01`);
   return [...months].map(([startDate, events]) => ({
     startDate,
     entries: events.flatMap((event) => mergeRows(sheet, event)),

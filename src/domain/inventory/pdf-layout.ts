@@ -2,7 +2,13 @@ import { sumBy } from '../collections';
 import { COLUMN_LABELS } from './columns';
 import { formatValue } from './format-value';
 import type { InventorySheet } from './sheet-model';
-import { EVENT_DETAIL_COLUMNS, listTableColumns, listTableRows, type TableColumn, type TableRow } from './table-layout';
+import {
+  EVENT_DETAIL_COLUMNS,
+  listTableColumns,
+  listTableRows,
+  type TableColumn,
+  type TableRow,
+} from './table-layout';
 
 export interface PdfColumn extends TableColumn {
   /** The column's width in characters, without its padding. */

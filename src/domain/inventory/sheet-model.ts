@@ -1,5 +1,7 @@
 import type { components } from '@/lib/api/schema';
 
+import { sumBy } from '../collections';
+
 type Schemas = components['schemas'];
 
 export type SheetColumn = Schemas['SheetColumn'];
@@ -17,5 +19,5 @@ export interface SheetOptions {
 }
 
 export function countSheetRows({ events }: InventorySheet): number {
-  return events.reduce((rowCount, event) => rowCount + event.rows.length, 0);
+  return sumBy(events, (event) => event.rows.length);
 }

@@ -58,7 +58,9 @@ describe('a sheet with every column', () => {
 
     const pages = renderSheetPdf(sheet).html.split('<section>').slice(1);
 
-    const heading = expect.stringMatching(/Nuggets<.b> · 7:30 PM · Home · TD Garden <mark>Postponed/);
+    const heading = expect.stringMatching(
+      /Nuggets<.b> · 7:30 PM · Home · TD Garden <mark>Postponed/,
+    );
     expect(pages).toEqual([heading, heading]);
   });
 });

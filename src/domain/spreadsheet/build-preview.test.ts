@@ -118,7 +118,7 @@ describe('ticket values', () => {
     ['Price;Sale date', '100;2014-11-26', /two years/],
     ['Buyer', 'x'.repeat(101), /100 characters/],
     ['Notes', 'x'.repeat(2001), /2,000 characters/],
-  ])('does not place an invalid %s (case %#)', (headers, cells, reasonPattern) => {
+  ])('does not match an invalid %s (case %#)', (headers, cells, reasonPattern) => {
     expect(previewSeat(headers, cells).rows[0].reason).toMatch(reasonPattern);
   });
 

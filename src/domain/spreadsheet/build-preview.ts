@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { Season } from '../models';
 import { hasTicketChanged } from './apply-values';
 import { listDataRows } from './data-rows';
@@ -5,7 +6,7 @@ import { isFullExport, matchColumns } from './match-columns';
 import { createScheduleIndex } from './match-event';
 import { createLocationMatcher } from './match-seats';
 import { detectDateOrder, isDateOrderAmbiguous } from './parse-date';
-import { placeRows } from './place-rows';
+import { matchRows } from './match-rows';
 import type {
   ImportContext,
   ImportOptions,
@@ -49,15 +50,15 @@ function separateOtherLocations(
 function summarizeIncludedRows(
   rows: readonly PreviewRow[],
 ): Pick<ImportPreview, 'totals' | 'changeSet'> {
-  const includedRows = rows.filter((row) => row.kind === 'placed').filter((row) => row.isIncluded);
+  const includedRows = rows.filter((row) => row.kind === 'matched').filter((row) => row.isIncluded);
   const changes = includedRows.flatMap((row) => row.changes).filter(hasTicketChanged);
   const soldTickets = includedRows
     .filter((row) => row.isSale)
     .flatMap((row) => row.changes.map(({ after }) => after));
   return {
     totals: {
-      salesCents: soldTickets.reduce((sum, ticket) => sum + (ticket.soldPriceCents ?? 0), 0),
-      feesCents: soldTickets.reduce((sum, ticket) => sum + ticket.feesCents, 0),
+      salesCents: sumBy(soldTickets, (ticket) => ticket.soldPriceCents ?? 0),
+      feesCents: sumBy(soldTickets, (ticket) => ticket.feesCents),
       soldTicketCount: soldTickets.length,
       changedTicketCount: changes.length,
     },
@@ -84,7 +85,7 @@ export function buildPreview(
   ];
   const detectedOrder = detectDateOrder(dateTexts);
   const dateOrder = options.dateOrder ?? detectedOrder;
-  const rows = placeRows(ownReaders, {
+  const rows = matchRows(ownReaders, {
     scheduleIndex: createScheduleIndex(seasonData, teamsById, { dateOrder, isPreseasonCounted }),
     options,
     dateOrder,

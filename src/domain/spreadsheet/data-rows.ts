@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { isBlankCell, normalizeText } from './cell-text';
 import { type ColumnMatch, EVENT_KEY_FIELDS, isAmountField } from './import-fields';
 import type { TableRow } from './read-table';
@@ -6,7 +7,7 @@ import { readAmountCents } from '../draft-fields';
 const TOTALS_LABEL_PATTERN = /^(?:\w+ )?(?:(?:sub)?totals?|sum|averages?|avg)(?: \w+){0,2}$/;
 
 function sumCells(rows: readonly TableRow[], columnIndex: number): number {
-  return rows.reduce((sum, { cells }) => sum + (readAmountCents(cells[columnIndex] ?? '') ?? 0), 0);
+  return sumBy(rows, ({ cells }) => readAmountCents(cells[columnIndex] ?? '') ?? 0);
 }
 
 function getEventKeyCells({ cells }: TableRow, columns: readonly ColumnMatch[]): string[] {

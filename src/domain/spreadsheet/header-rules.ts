@@ -1,5 +1,6 @@
 import { normalizeText } from './cell-text';
-import type { AmountBasis, ImportField } from './import-fields';
+import type { ImportField } from './import-fields';
+import type { AmountBasis } from '../tickets/seat-amounts';
 
 /** A `count` is a whole `number` that does not exceed the season's seat count. */
 export type CellKind = 'number' | 'count' | 'date' | 'text';

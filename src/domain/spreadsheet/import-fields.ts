@@ -1,3 +1,5 @@
+import type { AmountBasis } from '../tickets/seat-amounts';
+
 /** What a column can be matched to, in the order that the holder chooses from. */
 export const FIELD_LABELS = {
   date: 'Game date',
@@ -33,9 +35,6 @@ export const EVENT_KEY_FIELDS: readonly ImportField[] = ['date', 'gameNumber', '
 const AMOUNT_FIELDS = ['faceValue', 'listPrice', 'soldPrice', 'fees', 'payout'] as const;
 
 export type AmountField = (typeof AMOUNT_FIELDS)[number];
-
-/** Whether an amount covers all the seats of its row, or each one. */
-export type AmountBasis = 'total' | 'perSeat';
 
 export function isAmountField(field: ImportField | null): field is AmountField {
   return AMOUNT_FIELDS.some((amountField) => amountField === field);

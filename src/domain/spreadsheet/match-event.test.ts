@@ -58,7 +58,7 @@ describe('matching by date', () => {
   it('asks for the date order when no date proves it', () => {
     expect(previewText('Date,Price\n11/2/26,100')).toMatchObject({
       ambiguousDateText: '11/2/26',
-      rows: [{ kind: 'unplaced' }],
+      rows: [{ kind: 'unmatched' }],
     });
   });
 });

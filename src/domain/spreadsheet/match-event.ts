@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { formatFullDate } from '../date-format';
 import { getEventStart } from '../event-time';
 import { formatCount } from '../labels';
@@ -43,18 +44,13 @@ export function createScheduleIndex(
   options: EventMatchOptions,
 ): ScheduleIndex {
   const { events, season } = seasonData;
-  const eventsByDate = new Map<string, EventWithTickets[]>();
-  for (const event of events) {
-    const dateKey = getEventStart(event).toDateString();
-    eventsByDate.set(dateKey, [...(eventsByDate.get(dateKey) ?? []), event]);
-  }
   const homeEvents = events.filter((event) => event.isHome && !event.isNeutralSite);
   const countedTypes = options.isPreseasonCounted ? ['pre', 'regular'] : ['regular'];
   const middleEvent = events[Math.floor(events.length / 2)];
   return {
     ...options,
     events,
-    eventsByDate,
+    eventsByDate: groupBy(events, (event) => getEventStart(event).toDateString()),
     numberedEvents: homeEvents.filter((event) => countedTypes.includes(event.gameType)),
     preseasonEvents: homeEvents.filter((event) => event.gameType === 'pre'),
     midseasonDate: middleEvent ? getEventStart(middleEvent) : new Date(season.year, 9),
@@ -101,7 +97,7 @@ function narrowDoubleheader(
   // A TBD game sorts first whichever game it is, so its position proves nothing.
   if (eventsAtTime.length === 1 || events.some((event) => event.timeTbd)) return eventsAtTime;
   const gameNumber = DOUBLEHEADER_NUMBER_PATTERN.exec(normalizeText(reader.getText('opponent')));
-  return narrowEvents(events, (_, position) => position + 1 === Number(gameNumber?.[1]));
+  return narrowEvents(events, (_, index) => index + 1 === Number(gameNumber?.[1]));
 }
 
 function findWarning(

@@ -23,8 +23,8 @@ export interface ImportOptions {
   eventIdsByRowNumber: Record<number, string>;
 }
 
-export interface PlacedRow {
-  kind: 'placed';
+export interface MatchedRow {
+  kind: 'matched';
   rowNumber: number;
   event: EventWithTickets;
   /** The events that the holder chose `event` from, or none. */
@@ -40,8 +40,8 @@ export interface PlacedRow {
   isIncluded: boolean;
 }
 
-export interface UnplacedRow {
-  kind: 'unplaced';
+export interface UnmatchedRow {
+  kind: 'unmatched';
   rowNumber: number;
   cells: string[];
   reason: string;
@@ -49,7 +49,7 @@ export interface UnplacedRow {
   candidates: EventWithTickets[];
 }
 
-export type PreviewRow = PlacedRow | UnplacedRow;
+export type PreviewRow = MatchedRow | UnmatchedRow;
 
 export interface OtherLocation {
   label: string;

@@ -36,7 +36,7 @@ export interface TicketValues extends RowAmounts, RowStatus {
 
 export interface ValueOptions {
   dateOrder: DateOrder | null;
-  /** The app's own export holds exact values, which are neither respelled nor questioned. */
+  /** The app's own export holds exact values, which are neither normalized nor flagged. */
   isFullExport: boolean;
   now: Date;
 }
@@ -59,7 +59,7 @@ function findGiftRecipient(reader: RowReader): string | undefined {
 }
 
 /** Returns the app's spelling of a known platform, or else `text`. */
-function respellPlatform(text: string): string {
+function normalizePlatform(text: string): string {
   const compactName = normalizeText(text).replace(/ com$| /g, '');
   const name = PLATFORM_ALIASES.get(compactName) ?? compactName;
   return (
@@ -117,7 +117,7 @@ export function readTicketValues(
     ...stated,
     status,
     saleDate,
-    platform: platform && !options.isFullExport ? respellPlatform(platform) : platform,
+    platform: platform && !options.isFullExport ? normalizePlatform(platform) : platform,
     recipientName: readText(reader, 'recipientName', MAX_TEXT_LENGTH) ?? findGiftRecipient(reader),
     buyerNote: readText(reader, 'buyerNote', MAX_NOTE_LENGTH),
     warnings: [...stated.warnings, ...valueWarnings],

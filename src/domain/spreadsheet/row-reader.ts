@@ -4,7 +4,7 @@ import { type ColumnMatch, FIELD_LABELS, type ImportField } from './import-field
 import { splitCombinedLocation } from './parse-seats';
 import type { TableRow } from './read-table';
 
-/** Makes a row unplaceable. Its message is shown to the holder. */
+/** Makes a row unmatched. Its message is shown to the holder. */
 export class RowError extends Error {}
 
 /** Gives access to the cells of one row by field. */

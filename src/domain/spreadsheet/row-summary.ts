@@ -1,21 +1,13 @@
 import { parseISO } from 'date-fns/parseISO';
 
+import { sumBy } from '../collections';
 import { formatMonthDay } from '../date-format';
 import { STATUS_LABELS } from '../labels';
 import type { Ticket } from '../models';
 import { formatCents } from '../money';
 import { type DisplayStatus, getDisplayStatus } from '../ticket-status';
 import { quoteCell } from './cell-text';
-import type { PlacedRow, PreviewRow } from './preview-model';
-
-export type PreviewFilter = 'all' | 'flagged' | 'unplaced' | 'overwrites';
-
-export const PREVIEW_FILTERS: Record<PreviewFilter, (row: PreviewRow) => boolean> = {
-  all: () => true,
-  flagged: (row) => row.kind === 'placed' && row.warnings.length > 0,
-  unplaced: (row) => row.kind === 'unplaced',
-  overwrites: (row) => row.kind === 'placed' && row.isIncluded && row.overwrites.length > 0,
-};
+import type { MatchedRow } from './preview-model';
 
 interface RowSummary {
   /** Null when the row's tickets differ in status. */
@@ -28,7 +20,7 @@ interface RowSummary {
 type AmountKey = 'faceValueCents' | 'listPriceCents' | 'soldPriceCents' | 'feesCents';
 
 function sumAmounts(tickets: readonly Ticket[], key: AmountKey): number {
-  return tickets.reduce((sum, ticket) => sum + (ticket[key] ?? 0), 0);
+  return sumBy(tickets, (ticket) => ticket[key] ?? 0);
 }
 
 function listDetails(tickets: readonly Ticket[], firstTicket: Ticket): string[] {
@@ -48,7 +40,7 @@ function listDetails(tickets: readonly Ticket[], firstTicket: Ticket): string[] 
 }
 
 /** Describes the tickets of `row` as they will be after the import. */
-export function summarizeRow({ changes }: PlacedRow): RowSummary {
+export function summarizeRow({ changes }: MatchedRow): RowSummary {
   const tickets = changes.map(({ after }) => after);
   const [firstTicket] = tickets;
   if (!firstTicket) throw new Error('row.changes must not be empty');

@@ -3,11 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccountScreen } from './account-screen';
 import { buildProfile, buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
+import { pressControl } from '../../../test/user-actions';
 
 async function renderWithUnsentChange() {
   const seasonData = buildSeasonData();
@@ -26,7 +22,7 @@ it('shows the e-mail address and the not-affiliated notice', async () => {
 it('signs out without a question when nothing is queued', async () => {
   const { store } = await renderScreen(AccountScreen);
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   await waitFor(() => expect(store.state.getState().sessionStatus).toBe('signedOut'));
 });
@@ -34,9 +30,9 @@ it('signs out without a question when nothing is queued', async () => {
 it('keeps an unsent change when the user declines to discard it', async () => {
   const store = await renderWithUnsentChange();
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
   expect(screen.getByRole('heading', { name: '1 change not sent yet' })).toBeOnTheScreen();
-  await pressButton('Stay signed in');
+  await pressControl('Stay signed in');
 
   expect(store.state.getState()).toMatchObject({
     sessionStatus: 'signedIn',
@@ -47,8 +43,8 @@ it('keeps an unsent change when the user declines to discard it', async () => {
 it('signs out when the user discards an unsent change', async () => {
   const store = await renderWithUnsentChange();
 
-  await pressButton('Sign out');
-  await pressButton('Discard and sign out');
+  await pressControl('Sign out');
+  await pressControl('Discard and sign out');
 
   await waitFor(() => expect(store.state.getState().sessionStatus).toBe('signedOut'));
 });
@@ -56,8 +52,8 @@ it('signs out when the user discards an unsent change', async () => {
 it('stays signed in and offers Retry when the deletion cannot reach the server', async () => {
   const { store } = await renderScreen(AccountScreen);
 
-  await pressButton(/^Delete account/);
-  await pressButton('Delete everything');
+  await pressControl(/^Delete account/);
+  await pressControl('Delete everything');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(store.state.getState().sessionStatus).toBe('signedIn');
@@ -70,9 +66,9 @@ it('sends a new password together with the e-mailed code', async () => {
   );
   await renderScreen(AccountScreen, { profile, handleRequest });
 
-  await pressButton(/^Set a password/);
+  await pressControl(/^Set a password/);
   fireEvent.changeText(screen.getByLabelText('New password'), 'long enough');
-  await pressButton('Continue');
+  await pressControl('Continue');
   fireEvent.changeText(await screen.findByLabelText('Code'), '123456');
 
   expect(await screen.findByText('Password saved')).toBeOnTheScreen();

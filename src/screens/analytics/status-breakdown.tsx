@@ -5,6 +5,7 @@ import { STATUS_TONES, StatusPill } from '@/components/status-pill';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { sumBy } from '@/domain/collections';
 import { formatCount, STATUS_LABELS } from '@/domain/labels';
 import type { DisplayStatus } from '@/domain/ticket-status';
 
@@ -26,7 +27,7 @@ export function StatusBreakdown({
   ticketCounts: Record<DisplayStatus, number>;
 }): ReactElement | null {
   const statuses = STATUS_ORDER.filter((status) => ticketCounts[status] > 0);
-  const ticketCount = statuses.reduce((sum, status) => sum + ticketCounts[status], 0);
+  const ticketCount = sumBy(statuses, (status) => ticketCounts[status]);
   if (ticketCount === 0) return null;
 
   return (

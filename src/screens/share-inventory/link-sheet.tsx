@@ -11,8 +11,9 @@ import { fixedColors } from '@/lib/theme';
 
 import { useLinkSharing } from './use-link-sharing';
 
-// Inter's contextual alternates would draw an x between digits as a multiplication sign.
-const styles = StyleSheet.create({ url: { fontVariant: ['no-contextual'] } });
+// Inter's contextual alternates would draw an x between digits as a multiplication sign, and iOS
+// cannot turn them off.
+const styles = StyleSheet.create({ url: { fontFamily: 'System' } });
 
 interface LinkSheetProps {
   title: string;

@@ -20,7 +20,7 @@ export function ChooseEventButton({
 }: ChooseEventButtonProps): ReactElement | null {
   const { rowNumber, candidates } = row;
   if (candidates.length === 0) return null;
-  const label = row.kind === 'placed' ? 'Change game' : 'Choose game';
+  const label = row.kind === 'matched' ? 'Change game' : 'Choose game';
 
   async function chooseEvent(): Promise<void> {
     const choices = candidates.map((event) => ({
@@ -28,7 +28,7 @@ export function ChooseEventButton({
       title: formatEventDateTime(event),
       subtitle: [formatMatchup(event), getDisruptionLabel(event)].filter(Boolean).join(' · '),
     }));
-    const selectedId = row.kind === 'placed' ? row.event.id : null;
+    const selectedId = row.kind === 'matched' ? row.event.id : null;
     const eventId = await openChoiceSheet(`Which game is row ${rowNumber}?`, choices, selectedId);
     if (eventId === undefined) return;
     updateOptions(({ eventIdsByRowNumber }) => ({

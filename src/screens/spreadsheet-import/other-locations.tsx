@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { ToggleRow } from '@/components/ui/toggle';
+import { sumBy } from '@/domain/collections';
 import { formatCount } from '@/domain/labels';
 
 import { type ImportEditor, setMembership } from './use-import-preview';
@@ -18,9 +19,9 @@ export function OtherLocations({ editor }: { editor: ImportEditor }): ReactEleme
   const { otherLocations } = editor.preview;
   if (otherLocations.length === 0) return null;
 
-  const skippedRowCount = otherLocations
-    .filter(({ isClaimed }) => !isClaimed)
-    .reduce((sum, { rowCount }) => sum + rowCount, 0);
+  const skippedRowCount = sumBy(otherLocations, ({ isClaimed, rowCount }) =>
+    isClaimed ? 0 : rowCount,
+  );
 
   return (
     <>

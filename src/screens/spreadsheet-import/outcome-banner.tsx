@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { formatCount } from '@/domain/labels';
 import type { ImportPreview } from '@/domain/spreadsheet/preview-model';
-import { PREVIEW_FILTERS } from '@/domain/spreadsheet/row-summary';
+import { PREVIEW_FILTERS } from '@/domain/spreadsheet/preview-filters';
 
 /** Says what the import leaves out or replaces, since those rows may be far down the list. */
 export function OutcomeBanner({
@@ -17,7 +17,7 @@ export function OutcomeBanner({
       <Banner tone="warning" icon="alert-circle" title="No rows to import" message={message} />
     );
   }
-  const excludedCount = rows.filter((row) => row.kind === 'unplaced' || !row.isIncluded).length;
+  const excludedCount = rows.filter((row) => row.kind === 'unmatched' || !row.isIncluded).length;
   const overwriteCount = rows.filter(PREVIEW_FILTERS.overwrites).length;
   const problems = [
     excludedCount > 0 && `${formatCount(excludedCount, 'row')} will be left out`,

@@ -3,16 +3,16 @@ import { FlatList, View } from 'react-native';
 
 import { GroupedRow } from '@/components/grouped-row';
 import { Chip, ChipGroup } from '@/components/ui/chip';
-import { PREVIEW_FILTERS, type PreviewFilter } from '@/domain/spreadsheet/row-summary';
+import { PREVIEW_FILTERS, type PreviewFilter } from '@/domain/spreadsheet/preview-filters';
 
-import { PlacedRowItem } from './placed-row-item';
-import { UnplacedRowItem } from './unplaced-row-item';
+import { MatchedRowItem } from './matched-row-item';
+import { UnmatchedRowItem } from './unmatched-row-item';
 import type { ImportEditor } from './use-import-preview';
 
 const FILTER_LABELS: Record<PreviewFilter, string> = {
   all: 'All rows',
   flagged: 'Flagged',
-  unplaced: 'Not placed',
+  unmatched: 'Not matched',
   overwrites: 'Overwrites',
 };
 const FILTERS = Object.keys(FILTER_LABELS) as PreviewFilter[];
@@ -61,10 +61,10 @@ export function PreviewList({ editor, children }: PreviewListProps): ReactElemen
       windowSize={5}
       renderItem={({ item, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === visibleRows.length - 1}>
-          {item.kind === 'placed' ? (
-            <PlacedRowItem row={item} updateOptions={updateOptions} />
+          {item.kind === 'matched' ? (
+            <MatchedRowItem row={item} updateOptions={updateOptions} />
           ) : (
-            <UnplacedRowItem row={item} updateOptions={updateOptions} />
+            <UnmatchedRowItem row={item} updateOptions={updateOptions} />
           )}
         </GroupedRow>
       )}

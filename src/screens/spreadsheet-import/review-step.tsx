@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { ScreenContainer } from '@/components/screen-container';
@@ -8,6 +9,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { formatCount } from '@/domain/labels';
 import type { SeasonData } from '@/domain/models';
 import { hasEventKeyColumn } from '@/domain/spreadsheet/import-fields';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 
@@ -51,6 +53,7 @@ export function ReviewStep({
   async function goBack(): Promise<void> {
     if (options === initialOptions || (await confirmDiscard())) onBack();
   }
+  useAndroidBack(useIsFocused(), goBack);
 
   return (
     <ScreenContainer

@@ -9,6 +9,7 @@ import {
   buildMatchup,
   OPPONENT_TEAMS,
 } from '../../../test/spreadsheet-fixtures';
+import { pressControl } from '../../../test/user-actions';
 
 const LEDGER = 'Date,Opponent,Price\n11/14/26,Flyers,100\n11/21/26,Rangers,90';
 
@@ -23,16 +24,9 @@ async function renderImport(seasonData = buildHockeySeason()) {
   return { ...view, seasonId: seasonData.season.id, getSalesCents };
 }
 
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(control);
-  });
-}
-
 async function pasteCells(text) {
   fireEvent.changeText(screen.getByLabelText('Or paste cells'), text);
-  await pressControl('button', 'Preview');
+  await pressControl('Preview');
 }
 
 async function pickFile(adapters, bytes) {
@@ -41,7 +35,7 @@ async function pickFile(adapters, bytes) {
     byteCount: bytes.length,
     readBytes: async () => bytes,
   });
-  await pressControl('button', 'Choose a file');
+  await pressControl('Choose a file');
 }
 
 it('previews a file without changing the season', async () => {
@@ -65,7 +59,7 @@ it('imports offline and opens Season Home', async () => {
   const { navigationRef, getSalesCents } = await renderImport();
   await pasteCells(LEDGER);
 
-  await pressControl('button', 'Import 4 tickets');
+  await pressControl('Import 4 tickets');
 
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('SeasonHome'));
   expect(getSalesCents()).toBe(19000);
@@ -74,9 +68,9 @@ it('imports offline and opens Season Home', async () => {
 it('reverts the whole import with one Undo', async () => {
   const { getSalesCents } = await renderImport();
   await pasteCells(LEDGER);
-  await pressControl('button', 'Import 4 tickets');
+  await pressControl('Import 4 tickets');
 
-  await pressControl('button', 'Undo');
+  await pressControl('Undo');
 
   await waitFor(() => expect(getSalesCents()).toBe(0));
 });
@@ -85,9 +79,9 @@ it('recalculates when an amount column becomes per seat', async () => {
   await renderImport();
   await pasteCells(LEDGER);
 
-  await pressControl('button', /^Change columns/);
-  await pressControl('radio', 'Per seat');
-  await pressControl('button', 'See preview');
+  await pressControl(/^Change columns/);
+  await pressControl('Per seat', 'radio');
+  await pressControl('See preview');
 
   expect(screen.getByText('$380.00')).toBeOnTheScreen();
 });
@@ -96,9 +90,9 @@ it('asks for column matches when the cells have no header', async () => {
   await renderImport();
   await pasteCells('11/14/26\t100');
 
-  await pressControl('button', 'Column 1, Not imported');
-  await pressControl('radio', 'Game date');
-  await pressControl('button', 'See preview');
+  await pressControl('Column 1, Not imported');
+  await pressControl('Game date', 'radio');
+  await pressControl('See preview');
 
   expect(screen.getByText('vs Flyers')).toBeOnTheScreen();
 });
@@ -107,7 +101,7 @@ it('includes a flagged row on request', async () => {
   await renderImport();
   await pasteCells('Date,Price,Status\n11/14/26,100,Refunded');
 
-  await pressControl('switch', /^Include row 2/);
+  await pressControl(/^Include row 2/, 'switch');
 
   expect(screen.getByRole('button', { name: 'Import 2 tickets' })).toBeEnabled();
 });
@@ -116,16 +110,16 @@ it('claims the rows of another section', async () => {
   await renderImport();
   await pasteCells('Date,Section,Price\n11/14/26,Lower Level 312,100');
 
-  await pressControl('switch', 'Lower Level 312, 1 row skipped');
+  await pressControl('Lower Level 312, 1 row skipped', 'switch');
 
   expect(screen.getByRole('button', { name: 'Import 2 tickets' })).toBeEnabled();
 });
 
-it('places ambiguous dates once their order is chosen', async () => {
+it('matches ambiguous dates once their order is chosen', async () => {
   await renderImport();
   await pasteCells('Date,Price\n11/2/27,100');
 
-  await pressControl('radio', 'Day first');
+  await pressControl('Day first', 'radio');
 
   expect(screen.getByText('vs Islanders')).toBeOnTheScreen();
 });
@@ -135,8 +129,8 @@ it('lets the holder choose the game of a doubleheader', async () => {
   await renderImport(buildHockeySeason({ events }));
   await pasteCells('Date,Price\n11/14/26,100');
 
-  await pressControl('button', 'Choose game for row 2');
-  await pressControl('radio', /7:05 PM/);
+  await pressControl('Choose game for row 2');
+  await pressControl(/7:05 PM/, 'radio');
 
   expect(screen.getByText('7:05 PM · Seats 7–8')).toBeOnTheScreen();
 });
@@ -145,7 +139,7 @@ it('asks before discarding pasted cells', async () => {
   await renderImport();
   fireEvent.changeText(screen.getByLabelText('Or paste cells'), LEDGER);
 
-  await pressControl('button', 'Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

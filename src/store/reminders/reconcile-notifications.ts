@@ -4,7 +4,11 @@ import type { Team } from '@/domain/models';
 import { planReminders } from '@/domain/reminders/plan-reminders';
 import { groupByNotification, listPendingReminders } from '@/domain/reminders/reminder-lists';
 import { getReminderKey, type Reminder } from '@/domain/reminders/reminder-model';
-import { formatReminderBody, formatReminderTitle, formatUnpricedSummary } from '@/domain/reminders/reminder-text';
+import {
+  formatReminderBody,
+  formatReminderTitle,
+  formatUnpricedSummary,
+} from '@/domain/reminders/reminder-text';
 import type { PushGateway, PushReminder } from '@/lib/platform/push-gateway';
 
 import type { AppState } from '../app-state';

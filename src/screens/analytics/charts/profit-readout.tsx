@@ -8,6 +8,7 @@ import type { EventAmounts } from '@/domain/analytics/event-amounts';
 import { formatFullDate } from '@/domain/date-format';
 import { findOpponentTeam, formatMatchup, getDisruptionLabel } from '@/domain/labels';
 import { formatSignedCents } from '@/domain/money';
+import { mergeClassNames } from '@/lib/class-names';
 import { useAppState } from '@/store/app-context';
 
 interface ProfitReadoutProps {
@@ -51,7 +52,10 @@ export function ProfitReadout({
       <Touchable
         label={`${matchup}, ${detail}, ${profit}`}
         onPress={() => onOpen(selectedIndex)}
-        className={`min-h-14 flex-1 justify-center py-2 ${eventCount > 1 ? '' : 'px-3.5'}`}
+        className={mergeClassNames(
+          'min-h-14 flex-1 justify-center py-2',
+          eventCount === 1 && 'px-3.5',
+        )}
       >
         <AppText variant="bodyStrong" numberOfLines={1}>
           {matchup}

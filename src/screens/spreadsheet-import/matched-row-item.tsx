@@ -10,19 +10,19 @@ import { Toggle } from '@/components/ui/toggle';
 import { formatEventTime } from '@/domain/date-format';
 import { getEventStart } from '@/domain/event-time';
 import { findOpponentTeam, formatMatchup, formatSeats } from '@/domain/labels';
-import type { PlacedRow } from '@/domain/spreadsheet/preview-model';
+import type { MatchedRow } from '@/domain/spreadsheet/preview-model';
 import { summarizeRow } from '@/domain/spreadsheet/row-summary';
 import { useAppState } from '@/store/app-context';
 
 import { ChooseEventButton } from './choose-event-button';
 import { setMembership, type UpdateOptions } from './use-import-preview';
 
-interface PlacedRowItemProps {
-  row: PlacedRow;
+interface MatchedRowItemProps {
+  row: MatchedRow;
   updateOptions: UpdateOptions;
 }
 
-function OutcomePill({ row }: { row: PlacedRow }): ReactElement | null {
+function OutcomePill({ row }: { row: MatchedRow }): ReactElement | null {
   const { status, priceText } = summarizeRow(row);
   if (!row.hasChanges) return <Pill label="No change" tone="muted" />;
   if (!row.isIncluded)
@@ -30,7 +30,7 @@ function OutcomePill({ row }: { row: PlacedRow }): ReactElement | null {
   return status && <StatusPill status={status} detail={priceText} />;
 }
 
-function RowOutcome({ row }: { row: PlacedRow }): ReactElement {
+function RowOutcome({ row }: { row: MatchedRow }): ReactElement {
   const { event, changes, overwrites } = row;
   const opponentTeam = useAppState((state) => findOpponentTeam(event, state.data.teamsById));
   const { details } = summarizeRow(row);
@@ -60,7 +60,7 @@ function RowOutcome({ row }: { row: PlacedRow }): ReactElement {
   );
 }
 
-function IncludeToggle({ row, updateOptions }: PlacedRowItemProps): ReactElement {
+function IncludeToggle({ row, updateOptions }: MatchedRowItemProps): ReactElement {
   const { rowNumber, isIncluded } = row;
   const warningText = row.warnings.join(' ');
   return (
@@ -84,10 +84,10 @@ function IncludeToggle({ row, updateOptions }: PlacedRowItemProps): ReactElement
   );
 }
 
-export const PlacedRowItem = memo(function PlacedRowItem({
+export const MatchedRowItem = memo(function MatchedRowItem({
   row,
   updateOptions,
-}: PlacedRowItemProps): ReactElement {
+}: MatchedRowItemProps): ReactElement {
   return (
     <View className="gap-2.5 px-3.5 py-3">
       <View className="flex-row items-start gap-3">

@@ -4,20 +4,20 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Pill } from '@/components/ui/pill';
-import type { UnplacedRow } from '@/domain/spreadsheet/preview-model';
+import type { UnmatchedRow } from '@/domain/spreadsheet/preview-model';
 
 import { ChooseEventButton } from './choose-event-button';
 import type { UpdateOptions } from './use-import-preview';
 
-interface UnplacedRowItemProps {
-  row: UnplacedRow;
+interface UnmatchedRowItemProps {
+  row: UnmatchedRow;
   updateOptions: UpdateOptions;
 }
 
-export const UnplacedRowItem = memo(function UnplacedRowItem({
+export const UnmatchedRowItem = memo(function UnmatchedRowItem({
   row,
   updateOptions,
-}: UnplacedRowItemProps): ReactElement {
+}: UnmatchedRowItemProps): ReactElement {
   return (
     <View className="flex-row items-start gap-2.5 px-3.5 py-3">
       <IconTile icon="help" tone="error" />
@@ -25,7 +25,7 @@ export const UnplacedRowItem = memo(function UnplacedRowItem({
         <View accessible className="gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <AppText variant="bodyStrong">{`Row ${row.rowNumber}`}</AppText>
-            <Pill label="Not placed" tone="error" />
+            <Pill label="Not matched" tone="error" />
           </View>
           <AppText variant="secondary" color="muted" numberOfLines={1}>
             {row.cells.filter(Boolean).join(' · ')}

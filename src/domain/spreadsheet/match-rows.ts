@@ -8,11 +8,11 @@ import {
   type TicketClaims,
   type TicketRequest,
 } from './match-seats';
-import type { ImportOptions, PreviewRow, UnplacedRow } from './preview-model';
+import type { ImportOptions, PreviewRow, UnmatchedRow } from './preview-model';
 import { readTicketValues, type TicketValues, type ValueOptions } from './read-ticket-values';
 import { RowError, type RowReader } from './row-reader';
 
-interface PlacementContext extends ValueOptions {
+interface MatchContext extends ValueOptions {
   scheduleIndex: ScheduleIndex;
   options: ImportOptions;
 }
@@ -29,15 +29,15 @@ interface ParsedRow {
   isIncluded: boolean;
 }
 
-function createUnplacedRow(
+function createUnmatchedRow(
   { rowNumber, cells }: RowReader,
   reason: string,
   candidates: EventWithTickets[],
-): UnplacedRow {
-  return { kind: 'unplaced', rowNumber, cells, reason, candidates };
+): UnmatchedRow {
+  return { kind: 'unmatched', rowNumber, cells, reason, candidates };
 }
 
-function parseRow(reader: RowReader, context: PlacementContext): ParsedRow | UnplacedRow {
+function parseRow(reader: RowReader, context: MatchContext): ParsedRow | UnmatchedRow {
   const { columns, eventIdsByRowNumber, includedRowNumbers } = context.options;
   if (reader.cells.length > columns.length) {
     throw new RowError(
@@ -48,7 +48,7 @@ function parseRow(reader: RowReader, context: PlacementContext): ParsedRow | Unp
   const { candidates } = match;
   const event =
     match.event ?? candidates.find(({ id }) => id === eventIdsByRowNumber[reader.rowNumber]);
-  if (!event) return createUnplacedRow(reader, match.problem ?? '', candidates);
+  if (!event) return createUnmatchedRow(reader, match.problem ?? '', candidates);
 
   const request = readTicketRequest(reader, event);
   const values = readTicketValues(reader, event, request.ticketCount, context);
@@ -58,11 +58,11 @@ function parseRow(reader: RowReader, context: PlacementContext): ParsedRow | Unp
   return { kind: 'parsed', reader, event, candidates, request, values, warnings, isIncluded };
 }
 
-function parseRowSafely(reader: RowReader, context: PlacementContext): ParsedRow | UnplacedRow {
+function parseRowSafely(reader: RowReader, context: MatchContext): ParsedRow | UnmatchedRow {
   try {
     return parseRow(reader, context);
   } catch (error) {
-    if (error instanceof RowError) return createUnplacedRow(reader, error.message, []);
+    if (error instanceof RowError) return createUnmatchedRow(reader, error.message, []);
     throw error;
   }
 }
@@ -80,14 +80,14 @@ function claimTickets(row: ParsedRow, claims: TicketClaims): PreviewRow {
   const { reader, event, candidates, values, warnings, isIncluded } = row;
   const selection = selectTickets(row.request, claims);
   if (!selection.isValid) {
-    return createUnplacedRow(reader, [...warnings, selection.message].join(' '), candidates);
+    return createUnmatchedRow(reader, [...warnings, selection.message].join(' '), candidates);
   }
   if (isIncluded) selection.value.forEach(({ id }) => claims.set(id, reader.rowNumber));
 
   const changes = applyValues(selection.value, values);
   const effectiveChanges = changes.filter(hasTicketChanged);
   return {
-    kind: 'placed',
+    kind: 'matched',
     rowNumber: reader.rowNumber,
     event,
     candidates,
@@ -101,14 +101,14 @@ function claimTickets(row: ParsedRow, claims: TicketClaims): PreviewRow {
 }
 
 /** Matches each row to its tickets, so that no two included rows share one. */
-export function placeRows(readers: readonly RowReader[], context: PlacementContext): PreviewRow[] {
+export function matchRows(readers: readonly RowReader[], context: MatchContext): PreviewRow[] {
   const rows = readers.map((reader) => parseRowSafely(reader, context));
   const claims: TicketClaims = new Map();
   const claimingRows = rows
     .filter((row) => row.kind === 'parsed')
     .sort((first, second) => getClaimRank(first) - getClaimRank(second))
     .map((row) => claimTickets(row, claims));
-  return [...rows.filter((row) => row.kind === 'unplaced'), ...claimingRows].sort(
+  return [...rows.filter((row) => row.kind === 'unmatched'), ...claimingRows].sort(
     (first, second) => first.rowNumber - second.rowNumber,
   );
 }
