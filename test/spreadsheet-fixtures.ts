@@ -1,4 +1,5 @@
 import { buildPreview, createDefaultOptions } from '@/domain/spreadsheet/build-preview';
+import { parseTable } from '@/domain/spreadsheet/parse-table';
 import { readTable } from '@/domain/spreadsheet/read-table';
 
 import { buildSeasonData, buildTeam } from './fixtures';
@@ -43,15 +44,13 @@ export function buildHockeySeason({ season = {}, events } = {}) {
   });
 }
 
-/** `options` overrides the default import options. */
-export function previewText(text, { seasonData = buildHockeySeason(), ...options } = {}) {
+/** `overrides` replace the default import options. */
+export function previewText(text, { seasonData = buildHockeySeason(), ...overrides } = {}) {
   const result = readTable(text);
   if (!result.isValid) throw new Error(`text must be a readable table: ${result.message}`);
-  return buildPreview(
-    result.value,
-    { ...createDefaultOptions(result.value, seasonData.season), ...options },
-    { seasonData, teamsById: TEAMS_BY_ID, now: IMPORT_TIME },
-  );
+  const options = { ...createDefaultOptions(result.value, seasonData.season), ...overrides };
+  const context = { seasonData, teamsById: TEAMS_BY_ID, now: IMPORT_TIME };
+  return buildPreview(parseTable(result.value, options, context), options);
 }
 
 export function listChangedTickets(preview) {

@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { formatIsoDate } from '@/domain/date-format';
 import { getEventStart } from '@/domain/event-time';
 import { buildPreview, createDefaultOptions } from '@/domain/spreadsheet/build-preview';
+import { parseTable } from '@/domain/spreadsheet/parse-table';
 import type { PreviewRow } from '@/domain/spreadsheet/preview-model';
 import { readTableFile } from '@/domain/spreadsheet/read-table';
 
@@ -42,7 +43,8 @@ async function printPreview(filePath: string | undefined): Promise<void> {
 
   const context = createSampleContext();
   const options = createDefaultOptions(result.value, context.seasonData.season);
-  const { rows, otherLocations, totals } = buildPreview(result.value, options, context);
+  const parsedTable = parseTable(result.value, options, context);
+  const { rows, otherLocations, totals } = buildPreview(parsedTable, options);
   console.log(JSON.stringify({ rows: rows.map(describeRow), otherLocations, totals }, null, 2));
 }
 

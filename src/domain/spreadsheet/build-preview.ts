@@ -1,21 +1,11 @@
-import { sumBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import type { Season } from '../models';
 import { hasTicketChanged } from './apply-values';
-import { listDataRows } from './data-rows';
-import { isFullExport, matchColumns } from './match-columns';
-import { createScheduleIndex } from './match-event';
-import { createLocationMatcher } from './match-seats';
-import { detectDateOrder, isDateOrderAmbiguous } from './parse-date';
+import { matchColumns } from './match-columns';
 import { matchRows } from './match-rows';
-import type {
-  ImportContext,
-  ImportOptions,
-  ImportPreview,
-  OtherLocation,
-  PreviewRow,
-} from './preview-model';
+import type { ParsedTable } from './parse-table';
+import type { ImportOptions, ImportPreview, OtherLocation, PreviewRow } from './preview-model';
 import type { Table } from './read-table';
-import { createRowReader, type RowReader } from './row-reader';
 
 export function createDefaultOptions(table: Table, season: Season): ImportOptions {
   return {
@@ -28,23 +18,18 @@ export function createDefaultOptions(table: Table, season: Season): ImportOption
   };
 }
 
-function separateOtherLocations(
-  readers: readonly RowReader[],
-  season: Season,
+function listOtherLocations(
+  { rows }: ParsedTable,
   claimedLocations: readonly string[],
-): { ownReaders: RowReader[]; otherLocations: OtherLocation[] } {
-  const getOtherLocation = createLocationMatcher(readers, season);
-  const rowCountsByLabel = new Map<string, number>();
-  const ownReaders: RowReader[] = [];
-  for (const reader of readers) {
-    const label = getOtherLocation(reader);
-    if (label !== null) rowCountsByLabel.set(label, (rowCountsByLabel.get(label) ?? 0) + 1);
-    if (label === null || claimedLocations.includes(label)) ownReaders.push(reader);
-  }
-  const otherLocations = [...rowCountsByLabel]
-    .map(([label, rowCount]) => ({ label, rowCount, isClaimed: claimedLocations.includes(label) }))
+): OtherLocation[] {
+  const labels = rows.flatMap(({ otherLocation }) => otherLocation ?? []);
+  return [...groupBy(labels, (label) => label)]
+    .map(([label, { length }]) => ({
+      label,
+      rowCount: length,
+      isClaimed: claimedLocations.includes(label),
+    }))
     .sort((first, second) => second.rowCount - first.rowCount);
-  return { ownReaders, otherLocations };
 }
 
 function summarizeIncludedRows(
@@ -68,39 +53,20 @@ function summarizeIncludedRows(
 
 /** Works out what importing `table` would do. Nothing changes until `changeSet` is saved. */
 export function buildPreview(
-  table: Table,
-  options: ImportOptions,
-  { seasonData, teamsById, now }: ImportContext,
+  table: ParsedTable,
+  { claimedLocations, eventIdsByRowNumber, includedRowNumbers }: ImportOptions,
 ): ImportPreview {
-  const { columns, claimedLocations, isPreseasonCounted } = options;
-  const readers = listDataRows(table.rows, columns).map((row) => createRowReader(row, columns));
-  const { ownReaders, otherLocations } = separateOtherLocations(
-    readers,
-    seasonData.season,
-    claimedLocations,
-  );
-
-  const dateTexts = [
-    ...new Set(readers.flatMap((reader) => [reader.getText('date'), reader.getText('saleDate')])),
-  ];
-  const detectedOrder = detectDateOrder(dateTexts);
-  const dateOrder = options.dateOrder ?? detectedOrder;
-  const rows = matchRows(ownReaders, {
-    scheduleIndex: createScheduleIndex(seasonData, teamsById, { dateOrder, isPreseasonCounted }),
-    options,
-    dateOrder,
-    isFullExport: isFullExport(table),
-    now,
-  });
-
-  const isEvidentlyMonthFirst = detectedOrder === 'monthFirst' && options.dateOrder === null;
+  const parsedRows = table.rows
+    .filter(
+      ({ otherLocation }) => otherLocation === null || claimedLocations.includes(otherLocation),
+    )
+    .map(({ reader }) => table.parseRow(reader, eventIdsByRowNumber[reader.rowNumber]));
+  const rows = matchRows(parsedRows, includedRowNumbers);
   return {
     rows,
-    otherLocations,
-    ambiguousDateText: isEvidentlyMonthFirst
-      ? null
-      : (dateTexts.find(isDateOrderAmbiguous) ?? null),
-    dateOrder,
+    otherLocations: listOtherLocations(table, claimedLocations),
+    ambiguousDateText: table.ambiguousDateText,
+    dateOrder: table.dateOrder,
     ...summarizeIncludedRows(rows),
   };
 }

@@ -126,6 +126,7 @@ function listCandidates(
   );
   if (dateCell) {
     const dateEvents = index.eventsByDate.get(dateCell.date.toDateString()) ?? [];
+    if (dateEvents.length === 1) return { events: dateEvents, reason: '' };
     const dateText = formatFullDate(dateCell.date);
     if (dateEvents.length === 0) return { events: [], reason: `There’s no game on ${dateText}.` };
     const events = narrowEvents(dateEvents, (event) => opponentEvents.includes(event));

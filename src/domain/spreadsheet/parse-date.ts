@@ -115,6 +115,7 @@ function parseCalendarDate(text: string, order: DateOrder, referenceDate: Date):
 function parseOffsetTimestamp(text: string): DateCell | undefined {
   const [, dateText, timeText, offset = 'Z'] =
     OFFSET_TIMESTAMP_PATTERN.exec(normalizeDateText(text)) ?? [];
+  if (dateText === undefined) return undefined;
   const instant = parseISO(`${dateText}T${timeText}${offset}`);
   if (!isValid(instant)) return undefined;
   return { date: startOfDay(instant), timeMinutes: instant.getHours() * 60 + instant.getMinutes() };

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { SeasonData } from '@/domain/models';
 import { buildPreview, createDefaultOptions } from '@/domain/spreadsheet/build-preview';
+import { parseTable } from '@/domain/spreadsheet/parse-table';
 import type { ImportOptions, ImportPreview } from '@/domain/spreadsheet/preview-model';
 import type { Table } from '@/domain/spreadsheet/read-table';
 import { useAppState } from '@/store/app-context';
@@ -23,10 +24,13 @@ export function useImportPreview(table: Table, seasonData: SeasonData): ImportEd
   const [now] = useState(() => new Date());
   const [options, setOptions] = useState(() => createDefaultOptions(table, seasonData.season));
 
-  const preview = useMemo(
-    () => buildPreview(table, options, { seasonData, teamsById, now }),
-    [table, options, seasonData, teamsById, now],
+  const { columns, dateOrder, isPreseasonCounted } = options;
+  const parsedTable = useMemo(
+    () =>
+      parseTable(table, { columns, dateOrder, isPreseasonCounted }, { seasonData, teamsById, now }),
+    [table, columns, dateOrder, isPreseasonCounted, seasonData, teamsById, now],
   );
+  const preview = useMemo(() => buildPreview(parsedTable, options), [parsedTable, options]);
   const updateOptions = useCallback<UpdateOptions>(
     (getChanges) => setOptions((current) => ({ ...current, ...getChanges(current) })),
     [],
