@@ -53,6 +53,7 @@ describe('ledger shapes', () => {
     ',,190',
     'Date,Opponent,Price',
     'December,,',
+    'December 2026,,',
     '-,-,$',
   ])('ignores the last row %j', (lastRow) => {
     const text = `Date,Opponent,Price\n11/14/26,Flyers,100\n11/21/26,Rangers,90\n${lastRow}`;
@@ -61,6 +62,19 @@ describe('ledger shapes', () => {
 
   it('lists a row without a game that is not a total', () => {
     expect(previewText('Date,Price\n11/14/26,100\n,90').rows[1].reason).toMatch(/no date/);
+  });
+
+  it('takes the game of a seat under merged cells from the row above', () => {
+    expect(listChangedTickets(previewText('Date,Seat,Price\n11/14/26,7,100\n,8,90'))).toMatchObject(
+      [
+        { seat: '7', soldPriceCents: 10000 },
+        { seat: '8', soldPriceCents: 9000 },
+      ],
+    );
+  });
+
+  it('reads an amount that says each as per seat', () => {
+    expect(previewText('Date,Price\n11/14/26,$150 each').totals.salesCents).toBe(30000);
   });
 
   it('lists a row that an unquoted comma has shifted', () => {
@@ -75,6 +89,9 @@ describe('ticket values', () => {
     ['Payout;Fees', '85;15', { soldPriceCents: 10000, feesCents: 1500 }],
     ['Price;Fees', 'USD 100;($15.00)', { soldPriceCents: 10000, feesCents: 1500 }],
     ['Price;Fees', '100;$ -', { soldPriceCents: 10000, feesCents: 0 }],
+    ['Price;Fees', '59.17;12.5%', { feesCents: 740 }],
+    ['Price;Fee %', '100;15%', { feesCents: 1500 }],
+    ['Ticket price;Resale price', '80;150', { faceValueCents: 8000, soldPriceCents: 15000 }],
     ['Price;Status', '100;Pending', { status: 'sold', isPayoutReceived: false }],
     ['Price;Status', '130;For sale', { status: 'listed', listPriceCents: 13000 }],
     ['Asking;Sold for', '130;', { status: 'listed', listPriceCents: 13000 }],
@@ -95,6 +112,8 @@ describe('ticket values', () => {
     ['Price', '0', /sold price is \$0/],
     ['Price;Status', '100;Refunded', /“Refunded”/],
     ['Price;Payment status', '100;Disputed', /“Disputed” isn’t a status/],
+    ['Price;Notes', '100;Buyer was refunded', /“Buyer was refunded”/],
+    ['Price;Payout', '200;85', /Half of the price/],
     ['Price;Status', '100;Given', /marked Given/],
     ['Price;Attended', '100;yes', /can’t also be attended/],
     ['Price;Fees', ';15', /no sold price/],

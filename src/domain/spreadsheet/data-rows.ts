@@ -1,10 +1,16 @@
 import { sumBy } from '../collections';
 import { isBlankCell, normalizeText } from './cell-text';
-import { type ColumnMatch, EVENT_KEY_FIELDS, isAmountField } from './import-fields';
+import {
+  type ColumnMatch,
+  EVENT_KEY_FIELDS,
+  type ImportField,
+  isAmountField,
+} from './import-fields';
 import type { TableRow } from './read-table';
 import { readAmountCents } from '../draft-fields';
 
 const TOTALS_LABEL_PATTERN = /^(?:\w+ )?(?:(?:sub)?totals?|sum|averages?|avg)(?: \w+){0,2}$/;
+const MERGED_FIELDS = new Set<ImportField | null>([...EVENT_KEY_FIELDS, 'time', 'section', 'row']);
 
 function sumCells(rows: readonly TableRow[], columnIndex: number): number {
   return sumBy(rows, ({ cells }) => readAmountCents(cells[columnIndex] ?? '') ?? 0);
@@ -33,10 +39,30 @@ function endsWithUnlabelledTotals(rows: TableRow[], columns: readonly ColumnMatc
   });
 }
 
-/** Whether the row holds only placeholders, or one cell without a digit, such as `November`. */
+/** Whether the row holds only placeholders, or one cell such as `Playoffs` or `November 2026`. */
 function isSubheadingRow({ cells }: TableRow): boolean {
   const [firstCell = '', ...otherCells] = cells.filter((cell) => !isBlankCell(cell));
-  return otherCells.length === 0 && !/\d/.test(firstCell);
+  return otherCells.length === 0 && /^\D*$|^[a-z]+ 20\d\d$/i.test(firstCell);
+}
+
+/** Merged cells leave the game's columns blank in the row of its second seat. */
+function fillMergedCells(rows: readonly TableRow[], columns: readonly ColumnMatch[]): TableRow[] {
+  const seatsIndex = columns.findIndex(({ field }) => field === 'seats');
+  const filledRows: TableRow[] = [];
+  for (const row of rows) {
+    const previousRow = filledRows.at(-1);
+    const isContinuation =
+      previousRow?.rowNumber === row.rowNumber - 1 &&
+      Boolean(row.cells[seatsIndex]) &&
+      getEventKeyCells(row, columns).length === 0;
+    const cells = row.cells.map((cell, index) =>
+      isContinuation && cell === '' && MERGED_FIELDS.has(columns[index]?.field ?? null)
+        ? (previousRow.cells[index] ?? '')
+        : cell,
+    );
+    filledRows.push({ ...row, cells });
+  }
+  return filledRows;
 }
 
 /** Returns `rows` without totals, subheadings and repeated headers. */
@@ -50,5 +76,6 @@ export function listDataRows(
       !isLabelledTotalsRow(row, columns) &&
       !row.cells.every((cell, index) => cell === '' || cell === columns[index]?.header),
   );
-  return endsWithUnlabelledTotals(dataRows, columns) ? dataRows.slice(0, -1) : dataRows;
+  if (endsWithUnlabelledTotals(dataRows, columns)) dataRows.pop();
+  return fillMergedCells(dataRows, columns);
 }

@@ -13,10 +13,16 @@ export interface RowAmounts {
   warnings: string[];
 }
 
+const AMOUNT_BASIS_HINT = 'Check whether each column is a total or per seat.';
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:\.\d+)?e[+-]\d\d?$/i;
+const PER_SEAT_SUFFIX_PATTERN = /[\s/]*(?:ea|each)\.?$/i;
+const PERCENTAGE_PATTERN = /^(\d{1,2}(?:[.,]\d+)?) ?%$/;
 
 function cleanAmountText(text: string, field: AmountField): string {
-  const amountText = text.normalize('NFKC').replace(/usd|cad|\b(?:us|ca?)(?=\$)/i, '');
+  const amountText = text
+    .normalize('NFKC')
+    .replace(PER_SEAT_SUFFIX_PATTERN, '')
+    .replace(/usd|cad|\b(?:us|ca?)(?=\$)/i, '');
   if (SCIENTIFIC_NOTATION_PATTERN.test(amountText)) return String(Number(amountText));
   // Statements of resale sites show fees as deductions: -15.00 or (15.00).
   return field === 'fees' ? amountText.replace(/^([\s$]*)[-−(]|\)$/g, '$1') : amountText;
@@ -31,7 +37,22 @@ function readTotalCents(
   if (field === 'soldPrice' && findStatus(reader.getText(field))) return undefined;
   const cents = reader.readCell(field, (text) => parseAmountCents(cleanAmountText(text, field)));
   if (cents === undefined || cents === null) return undefined;
-  return reader.getColumn(field)?.amountBasis === 'perSeat' ? cents * seatCount : cents;
+  const isPerSeat =
+    reader.getColumn(field)?.amountBasis === 'perSeat' ||
+    PER_SEAT_SUFFIX_PATTERN.test(reader.getText(field));
+  return isPerSeat ? cents * seatCount : cents;
+}
+
+/** A cell such as `15%` is a rate of `soldPriceCents`. */
+function readFeesCents(
+  reader: RowReader,
+  seatCount: number,
+  soldPriceCents: number | undefined,
+): number | undefined {
+  const percentText = PERCENTAGE_PATTERN.exec(reader.getText('fees'))?.[1];
+  if (percentText === undefined) return readTotalCents(reader, 'fees', seatCount);
+  if (soldPriceCents === undefined) return undefined;
+  return Math.round((soldPriceCents * Number(percentText.replace(',', '.'))) / 100);
 }
 
 /** A payout beside a price gives the fees. Without a price, the price is payout plus fees. */
@@ -47,7 +68,7 @@ function applyPayout(amounts: RowAmounts, payoutCents: number): RowAmounts {
   const differenceCents = soldPriceCents - payoutCents;
   if (differenceCents < 0) {
     throw new RowError(
-      `The payout of ${formatCents(payoutCents)} is more than the price of ${formatCents(soldPriceCents)}. Check whether each column is a total or per seat.`,
+      `The payout of ${formatCents(payoutCents)} is more than the price of ${formatCents(soldPriceCents)}. ${AMOUNT_BASIS_HINT}`,
     );
   }
   const warnings = [];
@@ -57,21 +78,24 @@ function applyPayout(amounts: RowAmounts, payoutCents: number): RowAmounts {
     warnings.push(
       `The fees are ${formatCents(feesCents)}, but price minus payout is ${formatCents(differenceCents)}.`,
     );
+  } else if (feesCents === undefined && differenceCents >= payoutCents && payoutCents > 0) {
+    warnings.push(`Half of the price or more would count as fees. ${AMOUNT_BASIS_HINT}`);
   }
   return { ...amounts, feesCents: differenceCents, warnings };
 }
 
 export function readAmounts(reader: RowReader, seatCount: number): RowAmounts {
+  const soldPriceCents = readTotalCents(reader, 'soldPrice', seatCount);
   const statedAmounts = {
     faceValueCents: readTotalCents(reader, 'faceValue', seatCount),
     listPriceCents: readTotalCents(reader, 'listPrice', seatCount),
-    soldPriceCents: readTotalCents(reader, 'soldPrice', seatCount),
-    feesCents: readTotalCents(reader, 'fees', seatCount),
+    soldPriceCents,
+    feesCents: readFeesCents(reader, seatCount, soldPriceCents),
     warnings: [],
   };
   const payoutCents = readTotalCents(reader, 'payout', seatCount);
   // A payout formula gives 0 beside the blank price of an unsold game.
-  const hasBlankPrice = reader.getColumn('soldPrice') && statedAmounts.soldPriceCents === undefined;
+  const hasBlankPrice = reader.getColumn('soldPrice') && soldPriceCents === undefined;
   if (payoutCents === 0 && hasBlankPrice) return statedAmounts;
 
   const amounts =

@@ -1,6 +1,7 @@
 import { STATUS_LABELS } from '../labels';
 import type { DisplayStatus } from '../ticket-status';
 import { isBlankCell, normalizeText } from './cell-text';
+import type { ImportField } from './import-fields';
 import { findBoolean, findStatus, parseAttended, type StatusCell } from './parse-keywords';
 import type { RowAmounts } from './read-amounts';
 import { RowError, type RowReader } from './row-reader';
@@ -25,6 +26,12 @@ function findStatusCell(
   return isSoldColumn ? { status: isYes ? 'sold' : 'held' } : undefined;
 }
 
+/** Warns about a cell that mentions a cancellation or a refund. */
+export function listVoidWarnings(reader: RowReader, field: ImportField): string[] {
+  const isVoid = findStatus(reader.getText(field))?.status === 'void';
+  return isVoid ? [`${reader.describeCell(field)}: this may not be a sale.`] : [];
+}
+
 /** Reads the statuses that the row states, without regard to its amounts. */
 export function readStatedStatus(reader: RowReader): RowStatus {
   const cells = {
@@ -33,8 +40,7 @@ export function readStatedStatus(reader: RowReader): RowStatus {
     soldPrice: findStatus(reader.getText('soldPrice')),
   };
   const warnings = (['status', 'payoutReceived', 'soldPrice'] as const).flatMap((field) => {
-    if (cells[field]?.status === 'void')
-      return `${reader.describeCell(field)}: this may not be a sale.`;
+    if (cells[field]?.status === 'void') return listVoidWarnings(reader, field);
     const isUnknown = field !== 'soldPrice' && !cells[field] && !isBlankCell(reader.getText(field));
     return isUnknown ? `${reader.describeCell(field)} isn’t a status that Homestand knows.` : [];
   });

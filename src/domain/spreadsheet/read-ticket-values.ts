@@ -11,7 +11,13 @@ import { normalizeText } from './cell-text';
 import type { ImportField } from './import-fields';
 import { type DateOrder, parseDateCell } from './parse-date';
 import { listSaleWarnings, readAmounts, type RowAmounts } from './read-amounts';
-import { listStatusWarnings, readStatedStatus, resolveStatus, type RowStatus } from './read-status';
+import {
+  listStatusWarnings,
+  listVoidWarnings,
+  readStatedStatus,
+  resolveStatus,
+  type RowStatus,
+} from './read-status';
 import { RowError, type RowReader } from './row-reader';
 import { NAMED_PLATFORMS } from '../tickets/platform-fees';
 
@@ -108,7 +114,9 @@ export function readTicketValues(
   const saleDate = reader.readCell('saleDate', (text) => parseSaleDate(text, event, options));
 
   const valueWarnings = listStatusWarnings(status, stated, amounts);
-  if (status === 'sold' && !options.isFullExport) valueWarnings.push(...listSaleWarnings(amounts));
+  if (status === 'sold' && !options.isFullExport) {
+    valueWarnings.push(...listSaleWarnings(amounts), ...listVoidWarnings(reader, 'buyerNote'));
+  }
   if (saleDate && amounts.soldPriceCents === undefined && valueWarnings.length === 0) {
     valueWarnings.push('The row has a sale date but no sold price.');
   }

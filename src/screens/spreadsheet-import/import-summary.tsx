@@ -13,8 +13,6 @@ import { type ColumnMatch, isAmountField } from '@/domain/spreadsheet/import-fie
 
 import type { ImportEditor } from './use-import-preview';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 interface ImportSummaryProps {
   sourceName: string;
   seasonData: SeasonData;
@@ -22,15 +20,28 @@ interface ImportSummaryProps {
   onShowColumns: () => void;
 }
 
-/** Formats as `Face: per seat · Sold for: total`. */
-function formatAmountBases(columns: readonly ColumnMatch[]): string {
-  return columns
-    .filter(({ field }) => isAmountField(field))
-    .map(
-      ({ header, amountBasis }) => `${header}: ${amountBasis === 'total' ? 'total' : 'per seat'}`,
-    )
-    .map((text) => text.replace(/ /g, NO_BREAK_SPACE))
-    .join(' · ');
+/** Names the basis of each amount column, and the columns that are left out, one line each. */
+function describeColumns(columns: readonly ColumnMatch[]): string {
+  const joinHeaders = (isMatch: (column: ColumnMatch) => boolean): string =>
+    columns
+      .filter(isMatch)
+      .map(({ header }) => header)
+      .join(', ');
+  const totalHeaders = joinHeaders(
+    (column) => isAmountField(column.field) && column.amountBasis === 'total',
+  );
+  const perSeatHeaders = joinHeaders(
+    (column) => isAmountField(column.field) && column.amountBasis === 'perSeat',
+  );
+  const unmatchedHeaders = joinHeaders(({ field }) => field === null);
+  return [
+    !totalHeaders && !perSeatHeaders && 'No column is matched to a price.',
+    perSeatHeaders && `Per seat: ${perSeatHeaders}`,
+    totalHeaders && `For all seats in a row: ${totalHeaders}`,
+    unmatchedHeaders && `Not imported: ${unmatchedHeaders}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 export function ImportSummary({
@@ -40,7 +51,7 @@ export function ImportSummary({
   onShowColumns,
 }: ImportSummaryProps): ReactElement {
   const { salesCents, feesCents, soldTicketCount } = preview.totals;
-  const amountBasesText = formatAmountBases(options.columns) || 'No column is matched to a price.';
+  const columnsText = describeColumns(options.columns);
 
   return (
     <TicketCard>
@@ -66,12 +77,12 @@ export function ImportSummary({
       </View>
       <TicketCardPerforation />
       <Touchable
-        label={`Change columns, ${amountBasesText}`}
+        label={`Change columns, ${columnsText}`}
         onPress={onShowColumns}
         className="min-h-12 flex-row items-center gap-3 px-4 py-3"
       >
-        <AppText variant="secondary" color="muted" className="flex-1">
-          {amountBasesText}
+        <AppText variant="secondary" color="muted" numberOfLines={8} className="flex-1">
+          {columnsText}
         </AppText>
         <AppText variant="secondaryStrong" color="primary">
           Change

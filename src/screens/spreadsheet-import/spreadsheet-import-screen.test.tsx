@@ -86,6 +86,14 @@ it('recalculates when an amount column becomes per seat', async () => {
   expect(screen.getByText('$380.00')).toBeOnTheScreen();
 });
 
+it('names the columns that are left out', async () => {
+  await renderImport();
+
+  await pasteCells('Date,Seat 7,Seat 8,Total\n11/14/26,100,90,190');
+
+  expect(screen.getByText(/Not imported: Seat 7, Seat 8/)).toBeOnTheScreen();
+});
+
 it('asks for column matches when the cells have no header', async () => {
   await renderImport();
   await pasteCells('11/14/26\t100');
