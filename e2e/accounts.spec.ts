@@ -31,6 +31,24 @@ test('signs up with an e-mailed code and stays signed in', async ({ openPhone, b
   await expectEmptyApp(page);
 });
 
+test('a sign-in request that gets no reply times out, and Retry sends it again', async ({
+  openPhone,
+}) => {
+  const page = await openPhone();
+  await page.goto('/');
+  // The browser times the request out itself, so a fake clock cannot shorten the 15 s.
+  await page.route('**/auth/code', () => {}, { times: 1 });
+  const submitButton = page.getByRole('button', { name: 'Email me a code' });
+
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(`holder-${randomUUID()}@example.com`);
+  await submitButton.click();
+  await expect(submitButton).toHaveAttribute('aria-busy', 'true');
+  await expect(page.getByRole('alert')).toContainText('That took too long', { timeout: 30_000 });
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Code' })).toBeVisible();
+});
+
 test('signs up with a password, which then signs in on another phone', async ({
   openPhone,
   backend,
