@@ -14,7 +14,7 @@ import type { SizedColumn, TableMetrics } from './use-table-metrics';
 import { AppText } from '../ui/app-text';
 import type { TextColor } from '../ui/tones';
 
-export interface RowProps {
+interface RowProps {
   metrics: TableMetrics;
   /** The table's horizontal scroll offset. */
   scrollOffset: SharedValue<number>;

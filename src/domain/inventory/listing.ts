@@ -18,7 +18,7 @@ export interface ListingEntry {
   isPricePerSeat: boolean;
 }
 
-export interface ListingMonth {
+interface ListingMonth {
   /** The ISO date of the month's first day. */
   startDate: string;
   entries: ListingEntry[];

@@ -1,7 +1,7 @@
 import { ALL_COLUMNS, PRIVATE_COLUMNS } from './columns';
 import type { SheetColumn, SheetOptions } from './sheet-model';
 
-export type PresetName = 'default' | 'availableWithPrice' | 'availableWithoutPrice';
+type PresetName = 'default' | 'availableWithPrice' | 'availableWithoutPrice';
 
 export const PRESET_LABELS: Record<PresetName, string> = {
   default: 'Full sheet',

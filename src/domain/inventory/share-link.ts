@@ -10,7 +10,7 @@ export interface LinkTexts {
   publicMessage: string;
 }
 
-export type LinkSettings = Pick<
+type LinkSettings = Pick<
   ShareLink,
   'columns' | 'rowFilter' | 'timeZone' | 'privateLabel' | 'publicMessage'
 >;

@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { formatFullDate } from '../date-format';
 import { formatCount, formatSeasonYear } from '../labels';
+import { foldText } from '../text';
 import {
   countSheetRows,
   type InventorySheet,
@@ -65,10 +66,8 @@ export function getShortOpponent({ opponent, opponentTeam }: SheetEvent): string
 
 /** Formats as `boston-celtics-2026-27.csv`. */
 export function formatSheetFileName(sheet: InventorySheet, extension: 'csv' | 'pdf'): string {
-  const baseName = `${sheet.team.name} ${formatSheetYear(sheet)}`
-    .toLowerCase()
-    .replace(/é/g, 'e')
-    .replace(/['.&]/g, '')
+  const baseName = foldText(`${sheet.team.name} ${formatSheetYear(sheet)}`)
+    .replace(/[.&]/g, '')
     .replace(/[^a-z0-9]+/g, '-');
   return `${baseName}.${extension}`;
 }

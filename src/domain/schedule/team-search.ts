@@ -1,5 +1,6 @@
 import { memoizeByReference } from '../memoize';
 import type { Team } from '../models';
+import { foldText } from '../text';
 
 interface SearchEntry {
   team: Team;
@@ -8,12 +9,9 @@ interface SearchEntry {
   words: string[];
 }
 
-/** Lowercases `text` and removes accents and punctuation: `Hawai'i` gives `hawaii`. */
 function splitWords(text: string): string[] {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’‘ʻ.&]/g, '')
+  return foldText(text)
+    .replace(/[.&]/g, '')
     .split(/[^a-z\d]+/)
     .filter(Boolean);
 }

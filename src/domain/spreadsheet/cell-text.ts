@@ -1,11 +1,10 @@
+import { foldText } from '../text';
+
 const MAX_QUOTED_LENGTH = 40;
 
-/** Lowercases `text`, removes accents, and reduces punctuation and whitespace to single spaces. */
+/** Folds `text`, and reduces its punctuation and whitespace to single spaces. */
 export function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
+  return foldText(text)
     .replace(/[\s!"#$&()*+,./:;<=>?[\\\]^_`{|}~–—-]+/g, ' ')
     .trim();
 }

@@ -58,7 +58,7 @@ export interface OtherLocation {
 }
 
 /** Covers the included rows, whether or not they change anything. */
-export interface ImportTotals {
+interface ImportTotals {
   salesCents: number;
   feesCents: number;
   soldTicketCount: number;

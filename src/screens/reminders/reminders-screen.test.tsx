@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { RemindersScreen } from './reminders-screen';
 import { buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
+import { pressControl } from '../../../test/user-actions';
 
 function buildEventAfter(hourCount) {
   return { startsAt: new Date(Date.now() + hourCount * 3_600_000).toISOString() };
@@ -16,19 +17,15 @@ async function renderReminders({ permission = 'granted', events = [buildEventAft
   return { ...result, event: seasonData.events[0], getState: result.store.state.getState };
 }
 
-function pressControl(role, name) {
-  return userEvent.press(screen.getByRole(role, { name }));
-}
-
 async function submitHours(text) {
-  await pressControl('button', /^Before each game/);
+  await pressControl(/^Before each game/);
   fireEvent.changeText(screen.getByLabelText('Hours before a game'), text);
-  await pressControl('button', 'Save');
+  await pressControl('Save');
 }
 
 it('opens the game of a reminder', async () => {
   const { navigationRef, event } = await renderReminders();
-  await pressControl('button', /^2 tickets unsold vs Denver Nuggets/);
+  await pressControl(/^2 tickets unsold vs Denver Nuggets/);
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'EventDetail',
     params: { eventId: event.id },
@@ -44,32 +41,32 @@ it('lists reminders whose time has passed under Recent', async () => {
 
 it('shows more of a long list on request', async () => {
   await renderReminders({ events: [100, 200, 300, 400].map(buildEventAfter) });
-  await pressControl('button', 'Show 3 more under Coming up');
+  await pressControl('Show 3 more under Coming up');
   expect(screen.getAllByText(/Denver Nuggets/)).toHaveLength(8);
 });
 
 it('opens the system settings from the banner when the permission is denied', async () => {
   const { adapters } = await renderReminders({ permission: 'denied' });
-  await pressControl('button', 'Open Settings');
+  await pressControl('Open Settings');
   expect(adapters.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
 });
 
 it('requests an undetermined permission from the push switch', async () => {
   await renderReminders({ permission: 'undetermined' });
-  await pressControl('switch', /^Push notifications/);
+  await pressControl(/^Push notifications/, 'switch');
   expect(screen.getByRole('switch', { name: /^Push notifications/ })).toBeChecked();
 });
 
 it('keeps the list when the push switch is turned off', async () => {
   const { getState } = await renderReminders();
-  await pressControl('switch', /^Push notifications/);
+  await pressControl(/^Push notifications/, 'switch');
   expect(getState().preferences.isPushEnabled).toBe(false);
   expect(screen.getAllByText(/Denver Nuggets/)).toHaveLength(2);
 });
 
 it('removes the unsold reminder when action reminders are turned off', async () => {
   await renderReminders();
-  await pressControl('switch', /^Action reminders/);
+  await pressControl(/^Action reminders/, 'switch');
   expect(screen.queryByText(/tickets unsold/)).toBeNull();
 });
 
