@@ -106,7 +106,6 @@ export function layOutPdf(sheet: InventorySheet): PdfLayout {
     ...column,
     lineLength: getLineLength(column),
   }));
-  const isLandscape = getFittingFontSizePt(allColumns, shortSide) < MIN_PORTRAIT_FONT_SIZE_PT;
   const hasEventHeadings = getFittingFontSizePt(allColumns, longSide) < MIN_FONT_SIZE_PT;
   const columns = hasEventHeadings
     ? allColumns.filter(
@@ -114,6 +113,7 @@ export function layOutPdf(sheet: InventorySheet): PdfLayout {
       )
     : allColumns;
 
+  const isLandscape = getFittingFontSizePt(columns, shortSide) < MIN_PORTRAIT_FONT_SIZE_PT;
   const [widthPt, heightPt] = isLandscape ? [longSide, shortSide] : [shortSide, longSide];
   const fontSizePt = getFittingFontSizePt(columns, widthPt);
   const pageHeightEm = (heightPt - RESERVED_HEIGHT_PT) / fontSizePt;
