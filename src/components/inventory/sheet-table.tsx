@@ -8,6 +8,7 @@ import { mergeClassNames } from '@/lib/class-names';
 
 import { HeaderRow, TicketRow, TotalsRow } from './sheet-table-rows';
 import { useTableMetrics } from './use-table-metrics';
+import { AppText } from '../ui/app-text';
 import { CARD_CLASSES } from '../ui/card';
 
 const styles = StyleSheet.create({ scrollContent: { flexGrow: 1 } });
@@ -64,6 +65,15 @@ export function SheetTable({ sheet, excerptRowCount }: SheetTableProps): ReactEl
           {hasTotalsRow && <TotalsRow totals={sheet.totals} {...rowProps} />}
         </View>
       </Animated.ScrollView>
+      {!isExcerpt && metrics.isWiderThanWindow && (
+        <AppText
+          variant="caption"
+          color="muted"
+          className="border-t border-border px-3 py-1.5 text-center"
+        >
+          Scroll sideways for more columns
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { sumBy } from '@/domain/collections';
 import { COLUMN_LABELS } from '@/domain/inventory/columns';
 import { getShortOpponent } from '@/domain/inventory/sheet-labels';
 import type { InventorySheet } from '@/domain/inventory/sheet-model';
@@ -16,6 +17,7 @@ export interface TableMetrics {
   fixedWidth: number;
   dateWidth: number;
   columns: SizedColumn[];
+  isWiderThanWindow: boolean;
 }
 
 const MAX_FONT_SCALE = 2;
@@ -23,6 +25,7 @@ const MAX_FONT_SCALE = 2;
 const FIRST_RENDER_COLUMN_COUNT = 5;
 const DATE_WIDTH = 54;
 const MAX_FIXED_WINDOW_FRACTION = 0.54;
+const SCREEN_GUTTERS_WIDTH = 32;
 const FIXED_CELL_PADDING = 16;
 const CELL_PADDING = 12;
 const HEADER_CHARACTER_WIDTH = 9.6;
@@ -58,14 +61,20 @@ export function useTableMetrics(sheet: InventorySheet, hasTotalsRow: boolean): T
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const metrics = useMemo(() => {
     const scale = Math.min(fontScale, MAX_FONT_SCALE);
-    const fixedWidth = (DATE_WIDTH + getOpponentWidth(sheet)) * scale + FIXED_CELL_PADDING;
+    const fixedWidth = Math.min(
+      (DATE_WIDTH + getOpponentWidth(sheet)) * scale + FIXED_CELL_PADDING,
+      windowWidth * MAX_FIXED_WINDOW_FRACTION,
+    );
+    const columns = listScrollingColumns(sheet).map((column) => ({
+      ...column,
+      width: Math.ceil(getContentWidth(column, hasTotalsRow) * scale) + CELL_PADDING,
+    }));
+    const tableWidth = fixedWidth + sumBy(columns, ({ width }) => width);
     return {
-      fixedWidth: Math.min(fixedWidth, windowWidth * MAX_FIXED_WINDOW_FRACTION),
+      fixedWidth,
       dateWidth: DATE_WIDTH * scale,
-      columns: listScrollingColumns(sheet).map((column) => ({
-        ...column,
-        width: Math.ceil(getContentWidth(column, hasTotalsRow) * scale) + CELL_PADDING,
-      })),
+      columns,
+      isWiderThanWindow: tableWidth > windowWidth - SCREEN_GUTTERS_WIDTH,
     };
   }, [sheet, hasTotalsRow, fontScale, windowWidth]);
 

@@ -23,8 +23,8 @@ import { usePublicSheet } from './use-public-sheet';
 /** Leaves part of the screen outside the table, from which the page itself can be scrolled. */
 const TABLE_WINDOW_FRACTION = 0.62;
 const TABLE_ROW_HEIGHT = 44;
-/** The header and the totals. */
-const FRAME_ROW_COUNT = 2;
+/** The header, the totals and the hint to scroll sideways. */
+const FRAME_ROW_COUNT = 3;
 
 function SheetContent({ sheet }: { sheet: InventorySheet }): ReactElement {
   const { height: windowHeight, fontScale } = useWindowDimensions();

@@ -52,7 +52,7 @@ export function ReminderHoursSheet({
             role="radio"
             label={label}
             isSelected={text === String(hours)}
-            onPress={() => changeText(String(hours))}
+            onPress={() => onSubmit(hours)}
           />
         ))}
       </ChipGroup>

@@ -6,6 +6,8 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
+import { formatMonthDay } from '@/domain/date-format';
+import { getEventStart } from '@/domain/event-time';
 import { getReminderKey, type Reminder } from '@/domain/reminders/reminder-model';
 import { formatFireTime, formatReminderTitle } from '@/domain/reminders/reminder-text';
 import { useAppState } from '@/store/app-context';
@@ -18,6 +20,13 @@ interface ReminderSectionProps {
   title: string;
   reminders: readonly Reminder[];
   now: Date;
+}
+
+/** The firing time of an `unpriced` reminder does not tell apart two games against one opponent. */
+function formatSubtitle(reminder: Reminder, now: Date): string {
+  const fireTime = formatFireTime(reminder, now);
+  if (reminder.kind !== 'unpriced') return fireTime;
+  return `${fireTime} · ${formatMonthDay(getEventStart(reminder.event))} game`;
 }
 
 export function ReminderSection({ title, reminders, now }: ReminderSectionProps): ReactElement {
@@ -35,7 +44,7 @@ export function ReminderSection({ title, reminders, now }: ReminderSectionProps)
             key={getReminderKey(reminder)}
             {...REMINDER_ICONS[reminder.kind]}
             title={formatReminderTitle(reminder, teamsById)}
-            subtitle={formatFireTime(reminder, now)}
+            subtitle={formatSubtitle(reminder, now)}
             onPress={() => navigation.navigate('EventDetail', { eventId: reminder.event.id })}
           />
         ))}

@@ -76,6 +76,13 @@ it('saves the hours before a game', async () => {
   expect(getState().data.profile.reminderHours).toBe(48);
 });
 
+it('saves a preset number of hours in one tap', async () => {
+  const { store } = await renderReminders();
+  await pressControl(/^Before each game/);
+  await pressControl('2 days', 'radio');
+  expect(store.state.getState().data.profile.reminderHours).toBe(48);
+});
+
 it('refuses hours out of range with a message', async () => {
   const { getState } = await renderReminders();
   await submitHours('169');

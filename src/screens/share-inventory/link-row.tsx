@@ -65,8 +65,8 @@ export function LinkRow({ link }: { link: ShareLink }): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-end px-3.5 py-1.5">
       <Touchable
-        label={`${title}, ${subtitle}, more actions`}
-        onPress={showMenu}
+        label={`${title}, ${subtitle}`}
+        onPress={showQrCode}
         className="min-h-[52px] grow basis-40 flex-row items-center gap-3 py-1"
       >
         <RowContent title={title} subtitle={subtitle} icon="link" />
@@ -79,10 +79,10 @@ export function LinkRow({ link }: { link: ShareLink }): ReactElement {
           onPress={copyLink}
         />
         <IconButton
-          icon="qr-code-outline"
-          label={`QR code of ${title}`}
+          icon="ellipsis-horizontal"
+          label={`${title}, more actions`}
           variant="plain"
-          onPress={showQrCode}
+          onPress={showMenu}
         />
         <Touchable
           label={`Revoke ${title}`}
