@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { getControl, typeKeys } from './support/ticket-seasons';
+import { getControl, typeKeys } from './support/controls';
 import { completeWizard } from './support/wizard';
 import { buildSampleSeasons, createSampleSeason } from '../dev/sample-data/sample-seasons';
 

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { AnalyticsScreen } from './analytics-screen';
 import { SeasonAnalyticsScreen } from './season-analytics-screen';
 import { buildSale, buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
+import { pressControl } from '../../../test/user-actions';
 
 const CHART_WIDTH = 330;
 
@@ -35,10 +36,6 @@ async function renderAnalytics(seasonData = celtics) {
   return result;
 }
 
-function pressControl(role, name) {
-  return userEvent.press(screen.getByRole(role, { name }));
-}
-
 function fireGesture(testId, x) {
   return act(async () => fireGestureHandler(getByGestureTestId(testId), [{ x }]));
 }
@@ -49,7 +46,7 @@ function listNetCostFlags(store) {
 
 it('offers Add Season to an account with no season', async () => {
   const { navigationRef } = await renderScreen(AnalyticsScreen);
-  await pressControl('button', 'Add Season');
+  await pressControl('Add Season');
   expect(navigationRef.getCurrentRoute().name).toBe('AddSeason');
 });
 
@@ -73,28 +70,28 @@ it('labels a profit that rests on an allocated cost as estimated', async () => {
 
 it('saves the net cost toggle in the season', async () => {
   const { store } = await renderAnalytics();
-  await pressControl('switch', 'Net season cost');
+  await pressControl('Net season cost', 'switch');
   expect(listNetCostFlags(store)).toEqual([false, false]);
 });
 
 it('starts All time with the net cost of every season', async () => {
   await renderAnalytics(bruins);
-  await pressControl('radio', 'All time');
+  await pressControl('All time', 'radio');
   expect(screen.getByText('$1,135.00')).toBeOnTheScreen();
 });
 
 it('does not save the net cost toggle of All time', async () => {
   const { store } = await renderAnalytics();
-  await pressControl('radio', 'All time');
-  await pressControl('switch', 'Net season cost');
+  await pressControl('All time', 'radio');
+  await pressControl('Net season cost', 'switch');
   expect(screen.getByText('$1,320.00')).toBeOnTheScreen();
   expect(listNetCostFlags(store)).toEqual([true, false]);
 });
 
 it('switches to the season that is picked', async () => {
   await renderAnalytics();
-  await pressControl('button', /^Season: Celtics/);
-  await pressControl('radio', /^Boston Bruins/);
+  await pressControl(/^Season: Celtics/);
+  await pressControl(/^Boston Bruins/, 'radio');
   expect(screen.getByText('$1,000.00')).toBeOnTheScreen();
 });
 
@@ -123,8 +120,8 @@ it('opens the game of a tapped bar', async () => {
 
 it('opens any game through the buttons under the bars', async () => {
   const { navigationRef } = await renderAnalytics();
-  await pressControl('button', 'Previous game');
-  await pressControl('button', 'vs Miami Heat, Jan 10, 2027, +$55.00');
+  await pressControl('Previous game');
+  await pressControl('vs Miami Heat, Jan 10, 2027, +$55.00');
   expect(navigationRef.getCurrentRoute().params).toEqual({ eventId: celtics.events[0].id });
 });
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SignInScreen } from './sign-in-screen';
 import { buildProfile } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
+import { pressControl } from '../../../test/user-actions';
 
 const EMAIL = 'holder@example.com';
 const SESSION_REPLY = { data: { token: 'token-1', profile: buildProfile() } };
@@ -26,10 +27,6 @@ function buildRefusal(status, message) {
   return { status, data: { code: 'refused', message } };
 }
 
-function pressButton(name) {
-  return act(async () => void fireEvent.press(screen.getByRole('button', { name })));
-}
-
 function enterText(label, text) {
   return act(async () => void fireEvent.changeText(screen.getByLabelText(label), text));
 }
@@ -38,7 +35,7 @@ it('names a malformed address without sending it', async () => {
   const { requests } = await renderSignIn();
 
   await enterText('E-mail', 'holder@example');
-  await pressButton('Email me a code');
+  await pressControl('Email me a code');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter an address like you@example.com');
   expect(requests).toEqual([]);
@@ -46,7 +43,7 @@ it('names a malformed address without sending it', async () => {
 
 it('signs in as soon as an autofilled code is complete', async () => {
   const { store } = await renderSignIn();
-  await pressButton('Email me a code');
+  await pressControl('Email me a code');
   expect(screen.getByLabelText('Code')).toHaveProp('autoComplete', 'one-time-code');
 
   await enterText('Code', '123456');
@@ -56,7 +53,7 @@ it('signs in as soon as an autofilled code is complete', async () => {
 
 it('shows why a code was refused', async () => {
   await renderSignIn({ '/auth/verify': [buildRefusal(422, 'That code is wrong.')] });
-  await pressButton('Email me a code');
+  await pressControl('Email me a code');
 
   await enterText('Code', '000000');
 
@@ -65,9 +62,9 @@ it('shows why a code was refused', async () => {
 
 it('sends a new code on request', async () => {
   const { requests } = await renderSignIn();
-  await pressButton('Email me a code');
+  await pressControl('Email me a code');
 
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
 
   expect(requests).toEqual(Array(2).fill({ url: '/auth/code', body: { email: EMAIL } }));
 });
@@ -75,16 +72,16 @@ it('sends a new code on request', async () => {
 it('is busy while the request is pending', async () => {
   await renderSignIn({ '/auth/code': [new Promise(() => {})] });
 
-  await pressButton('Email me a code');
+  await pressControl('Email me a code');
 
   expect(screen.getByRole('button', { name: 'Email me a code' })).toBeBusy();
 });
 
 it('continues after Retry when the server was unreachable', async () => {
   await renderSignIn({ '/auth/code': [undefined] });
-  await pressButton('Email me a code');
+  await pressControl('Email me a code');
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByLabelText('Code')).toBeOnTheScreen();
 });
@@ -92,7 +89,7 @@ it('continues after Retry when the server was unreachable', async () => {
 it('offers no Retry for a rate limit', async () => {
   await renderSignIn({ '/auth/code': [buildRefusal(429, 'Try again later.')] });
 
-  await pressButton('Email me a code');
+  await pressControl('Email me a code');
 
   expect(screen.getByText('Try again later.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
@@ -100,22 +97,22 @@ it('offers no Retry for a rate limit', async () => {
 
 it('offers a code after a refused password', async () => {
   await renderSignIn({ '/auth/password': [buildRefusal(422, 'No match.')] });
-  await pressButton('Use a password');
+  await pressControl('Use a password');
   await enterText('Password', 'incorrect');
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   expect(screen.getByRole('alert')).toHaveTextContent('No match.');
 
-  await pressButton('Email me a code');
+  await pressControl('Email me a code');
 
   expect(screen.getByLabelText('Code')).toBeOnTheScreen();
 });
 
 it('resets a forgotten password by sending the new one with the code', async () => {
   const { requests } = await renderSignIn();
-  await pressButton('Use a password');
-  await pressButton('Forgot password?');
+  await pressControl('Use a password');
+  await pressControl('Forgot password?');
   await enterText('New password', 'long enough');
-  await pressButton('Continue');
+  await pressControl('Continue');
 
   await enterText('Code', '123456');
 
@@ -127,9 +124,9 @@ it('resets a forgotten password by sending the new one with the code', async () 
 
 it('keeps the address when going back a step', async () => {
   await renderSignIn();
-  await pressButton('Email me a code');
+  await pressControl('Email me a code');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(/holder@example\.com/);
 });
