@@ -26,14 +26,14 @@ for (const coverage of ['Home games', 'Some home games', 'Every game']) {
     await page.goto(`/games/${event.id}`);
     await getControl(page, /^Seat 7, Held/).tap();
     await typeKeys(page, 'Sold price', '150');
-    await typeKeys(page, /^Fees/, '15');
+    await getControl(page, 'Fees', 'textbox').fill('15');
     await getControl(page, 'Save').tap();
     await getControl(page, 'Not now').tap();
     await expect(getControl(page, /^Seat 7, Sold/)).toBeVisible();
 
     await getControl(page, 'Back').tap();
     await getControl(page, /Analytics/, 'tab').tap();
-    await expect(page.getByRole('group', { name: 'Sales $150' }).first()).toBeVisible();
+    await expect(getControl(page, 'Sales $150', 'group').first()).toBeVisible();
     await expect(page.getByText('$3,865.00').last()).toBeVisible();
     await page.getByRole('switch', { name: 'Net season cost' }).click();
     await expect(page.getByText('$4,000.00').last()).toBeVisible();
