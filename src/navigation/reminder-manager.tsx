@@ -27,7 +27,8 @@ function useNotificationTaps(navigationRef: NavigationRef, isNavigationReady: bo
 
   const openReminder = useEffectEvent((eventId: string | null) => {
     if (state.getState().sessionStatus !== 'signedIn') return;
-    if (eventId === null) return navigationRef.navigate('PendingActions');
+    if (eventId === null)
+      return navigationRef.navigate('PendingActions', { firstKind: 'faceValue' });
     const { name, params = {} } = navigationRef.getCurrentRoute() ?? {};
     if (name === 'EventDetail' && 'eventId' in params && params.eventId === eventId) return;
     // `navigate` would replace another event that is open, and with it the way back.

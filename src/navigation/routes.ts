@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SheetOptions } from '@/domain/inventory/sheet-model';
+import type { PendingActionKind } from '@/domain/seasons/pending-actions';
 
 export type TabParamList = {
   Seasons: undefined;
@@ -14,7 +15,8 @@ export type RootStackParamList = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddSeason: undefined;
-  PendingActions: undefined;
+  /** `firstKind` moves that group to the top. */
+  PendingActions: { firstKind?: PendingActionKind } | undefined;
   SeasonHome: { seasonId: string };
   SeasonAnalytics: { seasonId: string };
   SeasonSettings: { seasonId: string };

@@ -80,3 +80,13 @@ it.each([
 
   expect(screen.getByRole('heading', { name: formTitle })).toBeOnTheScreen();
 });
+
+it('shows the group of firstKind at the top', async () => {
+  await renderScreen(PendingActionsScreen, {
+    params: { firstKind: 'faceValue' },
+    seasons: [buildSeasonData({ events: [{ tickets: [buildSale(15000)] }] })],
+  });
+
+  const [, firstGroupHeading] = screen.getAllByRole('heading');
+  expect(firstGroupHeading).toHaveTextContent('What is the face value?');
+});

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { listPendingActionGroups } from '@/domain/seasons/pending-actions';
 import { useNow } from '@/hooks/use-now';
+import type { RootScreenProps } from '@/navigation/routes';
 import { useAppState } from '@/store/app-context';
 
 import { PendingActionGroupHeader } from './pending-action-group-header';
@@ -31,17 +32,20 @@ function NoPendingActionsState(): ReactElement {
   );
 }
 
-export function PendingActionsScreen(): ReactElement {
+export function PendingActionsScreen({ route }: RootScreenProps<'PendingActions'>): ReactElement {
+  const firstKind = route.params?.firstKind;
   const seasons = useAppState((state) => state.data.seasons);
   const now = useNow();
   const sections = useMemo(
     () =>
-      listPendingActionGroups(seasons, now).map((group) => ({
-        key: group.kind,
-        group,
-        data: group.actions,
-      })),
-    [seasons, now],
+      listPendingActionGroups(seasons, now)
+        .sort((a, b) => Number(b.kind === firstKind) - Number(a.kind === firstKind))
+        .map((group) => ({
+          key: group.kind,
+          group,
+          data: group.actions,
+        })),
+    [seasons, now, firstKind],
   );
 
   return (

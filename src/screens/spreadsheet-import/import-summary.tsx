@@ -36,8 +36,8 @@ function describeColumns(columns: readonly ColumnMatch[]): string {
   const unmatchedHeaders = joinHeaders(({ field }) => field === null);
   return [
     !totalHeaders && !perSeatHeaders && 'No column is matched to a price.',
-    perSeatHeaders && `Per seat: ${perSeatHeaders}`,
-    totalHeaders && `For all seats in a row: ${totalHeaders}`,
+    perSeatHeaders && `Read per seat: ${perSeatHeaders}`,
+    totalHeaders && `Read as totals: ${totalHeaders}`,
     unmatchedHeaders && `Not imported: ${unmatchedHeaders}`,
   ]
     .filter(Boolean)
