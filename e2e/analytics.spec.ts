@@ -1,5 +1,5 @@
-import { expect, test } from './support/fixtures';
 import { getControl, typeKeys } from './support/controls';
+import { expect, test } from './support/fixtures';
 import { completeWizard } from './support/wizard';
 import { buildSampleSeasons, createSampleSeason } from '../dev/sample-data/sample-seasons';
 

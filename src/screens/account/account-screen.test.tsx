@@ -5,6 +5,8 @@ import { buildProfile, buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
 import { pressControl } from '../../../test/user-actions';
 
+jest.useFakeTimers();
+
 async function renderWithUnsentChange() {
   const seasonData = buildSeasonData();
   const { store } = await renderScreen(AccountScreen, { seasons: [seasonData] });

@@ -7,6 +7,8 @@ import { buildSale, buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
 import { pressControl } from '../../../test/user-actions';
 
+jest.useFakeTimers();
+
 const CHART_WIDTH = 330;
 
 const celtics = buildSeasonData({

@@ -5,6 +5,8 @@ import { buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
 import { pressControl } from '../../../test/user-actions';
 
+jest.useFakeTimers();
+
 function buildEventAfter(hourCount) {
   return { startsAt: new Date(Date.now() + hourCount * 3_600_000).toISOString() };
 }

@@ -5,6 +5,8 @@ import { buildProfile } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
 import { pressControl } from '../../../test/user-actions';
 
+jest.useFakeTimers();
+
 const EMAIL = 'holder@example.com';
 const SESSION_REPLY = { data: { token: 'token-1', profile: buildProfile() } };
 

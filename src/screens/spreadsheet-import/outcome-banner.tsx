@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { formatCount } from '@/domain/labels';
-import type { ImportPreview } from '@/domain/spreadsheet/preview-model';
 import { PREVIEW_FILTERS } from '@/domain/spreadsheet/preview-filters';
+import type { ImportPreview } from '@/domain/spreadsheet/preview-model';
 
 /** Says what the import leaves out or replaces, since those rows may be far down the list. */
 export function OutcomeBanner({

@@ -11,6 +11,8 @@ import {
 } from '../../../test/spreadsheet-fixtures';
 import { pressControl } from '../../../test/user-actions';
 
+jest.useFakeTimers();
+
 const LEDGER = 'Date,Opponent,Price\n11/14/26,Flyers,100\n11/21/26,Rangers,90';
 
 async function renderImport(seasonData = buildHockeySeason()) {
