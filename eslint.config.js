@@ -51,6 +51,10 @@ module.exports = defineConfig([
         'error',
         { zones: [...layerZones, { target: ['./src', './index.ts'], from: ['./dev', './test'] }] },
       ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it, though Node and Chromium have it.' },
+      ],
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import by subpath; the index bundles every function.' },
