@@ -1,5 +1,7 @@
 /** Builders of valid rows. Each takes overrides, so that a test states only what it depends on. */
 
+import { createDefaultTicket } from '@/lib/sync/default-rows';
+
 export const FUTURE_START = '2999-01-19T03:30:00Z';
 export const PAST_START = '2020-01-19T03:30:00Z';
 const NEVER_EDITED = '1970-01-01T00:00:00Z';
@@ -62,28 +64,7 @@ export function buildSeason(overrides = {}) {
 }
 
 export function buildTicket(overrides = {}) {
-  return {
-    id: generateId(),
-    eventId: generateId(),
-    seat: '7',
-    faceValueCents: null,
-    status: 'held',
-    listPriceCents: null,
-    soldPriceCents: null,
-    feesCents: 0,
-    platform: null,
-    saleDate: null,
-    isAttendancePlanned: false,
-    attended: false,
-    isPayoutReceived: false,
-    recipientName: null,
-    buyerNote: null,
-    faceValueUpdatedAt: NEVER_EDITED,
-    statusDetailsUpdatedAt: NEVER_EDITED,
-    payoutUpdatedAt: NEVER_EDITED,
-    recipientDetailsUpdatedAt: NEVER_EDITED,
-    ...overrides,
-  };
+  return { ...createDefaultTicket(generateId(), generateId(), '7'), ...overrides };
 }
 
 /** `tickets` holds the overrides of each ticket; seats are numbered from 7. */

@@ -3,7 +3,7 @@ import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect, useMemo } from 'react';
 
-import { SyncStatusFrame } from '@/components/sync-status-line';
+import { SyncStatusFrame } from '@/components/sync-status-frame';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { clearOverlays } from '@/components/ui/overlay-store';
 import { useAppState } from '@/store/app-context';

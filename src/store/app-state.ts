@@ -37,7 +37,7 @@ export interface AppState {
   storedReminders: readonly StoredReminder[];
 }
 
-export type NewEvent = Pick<
+type NewEvent = Pick<
   EventRecord,
   | 'seasonId'
   | 'startsAt'
@@ -67,7 +67,7 @@ export interface DataActions {
   dismissRejectedEdits(seenEdits: readonly RejectedEdit[]): Promise<void>;
 }
 
-export interface SessionActions {
+interface SessionActions {
   /** Creates the account if it is new. With `password`, also sets it, even while signed in. */
   signInWithCode(credentials: CodeCredentials): Promise<void>;
   signInWithPassword(credentials: PasswordCredentials): Promise<void>;

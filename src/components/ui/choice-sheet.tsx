@@ -4,7 +4,7 @@ import { OptionRow } from './option-row';
 import { openSheet } from './overlay-store';
 import { Sheet } from './sheet';
 
-export interface Choice<Value> extends RowContentProps {
+interface Choice<Value> extends RowContentProps {
   value: Value;
 }
 

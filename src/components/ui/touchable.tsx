@@ -3,7 +3,7 @@ import { Pressable, type PressableProps } from 'react-native';
 
 import { mergeClassNames } from '@/lib/class-names';
 
-export interface TouchableProps extends PressableProps {
+interface TouchableProps extends PressableProps {
   /** The accessibility label. */
   label: string;
 }

@@ -30,7 +30,9 @@ export function NativeDateTimePicker({
       onPress={() => DateTimePickerAndroid.open(pickerOptions)}
       className="-my-2 min-h-11 justify-center rounded-input bg-muted/12 px-3 active:opacity-60"
     >
-      <Text className="font-regular text-[15px] text-foreground">{valueText}</Text>
+      <Text maxFontSizeMultiplier={2} className="font-regular text-[15px] text-foreground">
+        {valueText}
+      </Text>
     </Pressable>
   );
 }

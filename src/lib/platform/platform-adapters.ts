@@ -31,7 +31,7 @@ export interface FileExporter {
   sharePdf(file: { fileName: string; html: string; isLandscape: boolean }): Promise<void>;
 }
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
@@ -48,11 +48,11 @@ export interface LinkSharer {
   shareUrl(url: string): Promise<void>;
 }
 
-export interface SystemSettings {
+interface SystemSettings {
   openAppSettings(): Promise<void>;
 }
 
-export interface ScreenReader {
+interface ScreenReader {
   moveFocus(element: HostInstance): void;
 }
 

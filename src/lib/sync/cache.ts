@@ -21,7 +21,7 @@ export interface Checkpoint {
   clockOffsetMs: number;
 }
 
-export interface CacheContents {
+interface CacheContents {
   snapshot: Snapshot;
   checkpoint: Checkpoint | null;
 }

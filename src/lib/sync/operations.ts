@@ -40,7 +40,7 @@ export type EditOperation =
   | (BaseOperation & { kind: 'editSeason'; groups: GroupEdits<Season> })
   | (BaseOperation & { kind: 'editProfile'; groups: GroupEdits<Profile> });
 
-export type DeleteOperation =
+type DeleteOperation =
   | (BaseOperation & { kind: 'deleteTicket'; eventId: string; expectedSoldTicketIds: string[] })
   | (BaseOperation & { kind: 'deleteEvent'; expectedSoldTicketIds: string[] })
   | (BaseOperation & { kind: 'deleteSeason' });

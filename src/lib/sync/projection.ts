@@ -6,7 +6,7 @@ import { EMPTY_SNAPSHOT, type Snapshot } from './snapshot';
 import { reuseIfEqual, reuseIfSameItems } from './structural-sharing';
 
 /** A snapshot and its ordered form for the screens. */
-export interface Projection {
+interface Projection {
   snapshot: Snapshot;
   data: AccountData;
 }

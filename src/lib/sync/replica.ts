@@ -15,7 +15,7 @@ import { backdateWithdrawnSales } from './withdrawn-sales';
 /** A smaller change of the clock offset is network jitter, and not worth a storage write. */
 const CLOCK_TOLERANCE_MS = 1000;
 
-export interface ReplicaState {
+interface ReplicaState {
   data: AccountData;
   /** Whether `data` includes a complete snapshot from the server. */
   hasSnapshot: boolean;

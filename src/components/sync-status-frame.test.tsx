@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { SyncStatusFrame } from './sync-status-line';
+import { SyncStatusFrame } from './sync-status-frame';
 import { buildSale, buildSeasonData } from '../../test/fixtures';
 import { renderScreen } from '../../test/render-screen';
 import { buildBatchReply, buildSaleChanges, buildTicketChanges } from '../../test/sync-harness';
