@@ -2,13 +2,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
   BackHandler,
-  DeviceEventEmitter,
   Platform,
   ScrollView,
   Text,
   TextInput,
 } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppContext } from '@/store/app-context';
 
@@ -88,7 +87,7 @@ it('scrolls a sheet to the focused field once the keyboard has shrunk it', async
   const scrollView = screen.UNSAFE_getByType(ScrollView);
 
   fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 280 } } });
-  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  act(() => KeyboardEvents.addListener.mock.lastCall[1]());
 
   expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({ y: 200 });
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 /** Room for a field's error message. */
 const FOCUSED_FIELD_OFFSET = 32;
@@ -11,7 +12,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
   const visibleHeightRef = useRef(0);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       if (!contentRef.current) return;
       // The callback does not run for a field outside this sheet.
       TextInput.State.currentlyFocusedInput()?.measureLayout(
