@@ -23,6 +23,7 @@ import { mergeClassNames } from '@/lib/class-names';
 
 /** Fits the longest word of a label at the default text size. */
 const MIN_TILE_WIDTH = 50;
+const MIN_WIDE_TILE_WIDTH = 62;
 
 interface ActionTileProps {
   label: string;
@@ -43,11 +44,10 @@ function ActionTile({ label, icon, onPress, isOn, isWide }: ActionTileProps): Re
       onPress={() => onPress()}
       className={mergeClassNames(
         CARD_CLASSES,
-        'basis-0 items-center gap-1 py-3',
-        isWide ? 'grow-[1.2] px-1' : 'grow',
+        'grow items-center gap-1 py-3',
         isOn && 'border-primary bg-primary',
       )}
-      style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
+      style={{ flexBasis: (isWide ? MIN_WIDE_TILE_WIDTH : MIN_TILE_WIDTH) * fontScale }}
     >
       <Icon name={icon} size={22} color={isOn ? 'onPrimary' : 'primary'} />
       <AppText variant="label" color={isOn ? 'onPrimary' : 'foreground'} className="text-center">
