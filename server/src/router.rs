@@ -9,6 +9,7 @@ use axum::middleware::{self, Next};
 use axum::response::Response;
 use tower_http::CompressionLevel;
 use tower_http::compression::CompressionLayer;
+use tower_http::compression::predicate::SizeAbove;
 use tower_http::cors::CorsLayer;
 use tower_http::trace::{DefaultOnResponse, TraceLayer};
 use tracing::{Level, Span};
@@ -27,6 +28,8 @@ use crate::{
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 const CORS_MAX_AGE: Duration = Duration::from_hours(2);
 const GZIP_LEVEL: CompressionLevel = CompressionLevel::Precise(2);
+/// A smaller body fits in one packet, so it is not worth allocating a compressor for.
+const MIN_GZIP_BYTES: u64 = 1024;
 
 pub fn create_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -49,13 +52,16 @@ pub fn create_router(state: AppState) -> Router {
         .make_span_with(create_request_span)
         .on_response(DefaultOnResponse::new().level(Level::INFO))
         .on_failure(());
+    let compression_layer = CompressionLayer::new()
+        .quality(GZIP_LEVEL)
+        .compress_when(SizeAbove::new(MIN_GZIP_BYTES));
     Router::from(create_api_router())
         .fallback(async || ApiError::NotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer(DefaultBodyLimit::max(MAX_REQUEST_BYTES))
         .layer(middleware::from_fn(enforce_timeout))
         .layer(middleware::map_response(disable_caching))
-        .layer(CompressionLayer::new().quality(GZIP_LEVEL))
+        .layer(compression_layer)
         .layer(create_cors_layer(&state.config))
         .layer(trace_layer)
         .with_state(state)
