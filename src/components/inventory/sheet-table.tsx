@@ -4,6 +4,7 @@ import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native
 
 import type { InventorySheet } from '@/domain/inventory/sheet-model';
 import { hasTotals, listTableRows } from '@/domain/inventory/table-layout';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { mergeClassNames } from '@/lib/class-names';
 
 import { HeaderRow, TicketRow, TotalsRow } from './sheet-table-rows';
@@ -26,8 +27,10 @@ export function SheetTable({ sheet, excerptRowCount }: SheetTableProps): ReactEl
   const hasTotalsRow = !isExcerpt && hasTotals(sheet);
   const metrics = useTableMetrics(sheet, hasTotalsRow);
   const scrollOffset = useSharedValue(0);
+  // With large text, a fixed column would leave too little room to read an amount.
+  const isColumnFixed = !useHasLargeText();
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollOffset.set(contentOffset.x);
+    scrollOffset.set(isColumnFixed ? contentOffset.x : 0);
   });
   const rowProps = { metrics, scrollOffset };
 
@@ -71,7 +74,7 @@ export function SheetTable({ sheet, excerptRowCount }: SheetTableProps): ReactEl
           color="muted"
           className="border-t border-border px-3 py-1.5 text-center"
         >
-          Scroll sideways for more columns
+          Scroll sideways for more
         </AppText>
       )}
     </View>

@@ -29,7 +29,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
           </AppText>
         </View>
       </TeamGradient>
-      <View className="flex-row gap-8 px-4 py-3">
+      <View className="flex-row flex-wrap gap-x-8 gap-y-2 px-4 py-3">
         <TicketCardField label="Seasons" value={seasonCountLabel} />
         <TicketCardField
           label="Member since"

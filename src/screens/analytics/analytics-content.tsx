@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { buildAnalytics } from '@/domain/analytics/build-analytics';
 import type { SeasonData } from '@/domain/models';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsFirstRender } from '@/hooks/use-is-first-render';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { useAppState } from '@/store/app-context';
@@ -57,6 +58,7 @@ export function AnalyticsContent({
   const { season } = seasonData;
   const seasons = useAppState((state) => state.data.seasons);
   const saveChanges = useSaveChanges();
+  const hasLargeText = useHasLargeText();
   const [range, setRange] = useState<Range>('season');
   const [isAllTimeNetCostOn, setIsAllTimeNetCostOn] = useState(true);
   const isFirstRender = useIsFirstRender();
@@ -83,7 +85,7 @@ export function AnalyticsContent({
           isAllSeasons={isAllTime}
           seasonData={seasonData}
           onChange={selectSeason}
-          className="min-w-[176px] flex-1"
+          className={hasLargeText ? 'w-full' : 'min-w-[176px] flex-1'}
         />
         <SegmentedControl
           label="Range"

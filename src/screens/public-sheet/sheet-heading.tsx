@@ -36,8 +36,8 @@ export function SheetHeading({ sheet }: { sheet: InventorySheet }): ReactElement
           </AppText>
         )}
       </TeamGradient>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <View className="grow basis-48">
           <AppText variant="figureSmall" isTabular={false}>
             {formatSheetSummary(sheet)}
           </AppText>

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { memo, type ReactElement, useMemo } from 'react';
-import { SectionList, View } from 'react-native';
+import { SectionList, useWindowDimensions, View } from 'react-native';
 
 import { DateBlock } from '@/components/date-block';
 import { GroupedRow } from '@/components/grouped-row';
@@ -11,10 +11,13 @@ import { Pill } from '@/components/ui/pill';
 import { formatWeekdayDate } from '@/domain/date-format';
 import { buildListing, type ListingEntry } from '@/domain/inventory/listing';
 import type { InventorySheet } from '@/domain/inventory/sheet-model';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { SheetFooter } from './sheet-footer';
 import { SheetHeading } from './sheet-heading';
 
+/** A narrower window leaves no room for the opponent's logo. */
+const MIN_WIDTH_FOR_LOGO = 350;
 const ROW_CLASSES = 'flex-row items-center gap-2.5 px-3 py-2.5';
 
 function MonthHeader({
@@ -24,6 +27,7 @@ function MonthHeader({
   startDate: string;
   hasPrice: boolean;
 }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View>
       <AppText role="heading" variant="overline" color="muted" className="px-4 pb-2 pt-4">
@@ -34,11 +38,10 @@ function MonthHeader({
           <AppText variant="overline" color="muted">
             Date
           </AppText>
-
           <AppText variant="overline" color="muted" className="flex-1">
             Game and seats
           </AppText>
-          {hasPrice && (
+          {hasPrice && !hasLargeText && (
             <AppText variant="overline" color="muted">
               List price
             </AppText>
@@ -56,14 +59,17 @@ const EntryRow = memo(function EntryRow({
   entry: ListingEntry;
   isLast: boolean;
 }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const date = parseISO(event.date);
+  const priceText = isPricePerSeat ? `${price} each` : price;
   const label = [
     formatWeekdayDate(date),
     matchup,
     event.disruptionLabel,
     ...eventDetails,
     tickets,
-    isPricePerSeat ? `${price} each` : price,
+    priceText,
   ];
   return (
     <GroupedRow isFirst={false} isLast={isLast}>
@@ -74,20 +80,27 @@ const EntryRow = memo(function EntryRow({
         className={ROW_CLASSES}
       >
         <DateBlock date={date} />
-        <TeamLogo team={event.opponentTeam ?? undefined} fallbackName={event.opponent} size={36} />
+        {width / fontScale >= MIN_WIDTH_FOR_LOGO && (
+          <TeamLogo
+            team={event.opponentTeam ?? undefined}
+            fallbackName={event.opponent}
+            size={36}
+          />
+        )}
         <View className="flex-1 items-start">
           <AppText variant="bodyStrong">{matchup}</AppText>
           {/* Separate texts, so that a line never breaks inside a seat range. */}
           <View className="flex-row flex-wrap gap-x-1 self-stretch">
-            {[...eventDetails.map((detail) => `${detail} ·`), tickets].map((text) => (
+            {[...eventDetails.map((detail) => `${detail}\u00a0·`), tickets].map((text) => (
               <AppText key={text} variant="secondary" color="muted">
                 {text}
               </AppText>
             ))}
           </View>
+          {hasLargeText && price !== null && <AppText variant="bodyStrong">{priceText}</AppText>}
           {event.disruptionLabel !== null && <Pill label={event.disruptionLabel} tone="error" />}
         </View>
-        {price !== null && (
+        {!hasLargeText && price !== null && (
           <View className="items-end">
             <AppText variant="bodyStrong" isTabular>
               {price}

@@ -9,6 +9,7 @@ import { ToggleRow } from '@/components/ui/toggle';
 import { formatCount } from '@/domain/labels';
 import type { Profile } from '@/domain/models';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { useAppState, useAppStore, usePlatformAdapters } from '@/store/app-context';
 import { requestPushPermission } from '@/store/reminders/push-permission';
@@ -26,6 +27,8 @@ export function ReminderSettings({ profile }: { profile: Profile }): ReactElemen
   const saveChanges = useSaveChanges();
   const permission = useAppState((state) => state.pushPermission);
   const isPushEnabled = useAppState((state) => state.preferences.isPushEnabled);
+  const hasLargeText = useHasLargeText();
+  const hoursText = formatCount(profile.reminderHours, 'hour');
   const isDenied = permission === 'denied';
   const isPushOn = isPushEnabled && !isDenied && permission !== 'undetermined';
 
@@ -74,7 +77,7 @@ export function ReminderSettings({ profile }: { profile: Profile }): ReactElemen
         <ListRow
           icon="alarm"
           title="Before each game"
-          value={formatCount(profile.reminderHours, 'hour')}
+          {...(hasLargeText ? { subtitle: hoursText } : { value: hoursText })}
           onPress={editReminderHours}
         />
         <ToggleRow

@@ -13,6 +13,7 @@ import { PRESETS } from '@/domain/inventory/presets';
 import { listActiveLinks } from '@/domain/inventory/share-link';
 import type { InventorySheet } from '@/domain/inventory/sheet-model';
 import type { SeasonData } from '@/domain/models';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useSheetExport } from '@/hooks/use-sheet-export';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppState } from '@/store/app-context';
@@ -43,7 +44,7 @@ function ExportButton({
       onPress={fileExport.run}
       isLoading={fileExport.isPending}
       isDisabled={sheet.events.length === 0}
-      className="min-w-16 grow"
+      className="min-w-16 grow px-1"
     />
   );
 }
@@ -81,6 +82,7 @@ interface ShareInventoryProps {
 function ShareInventory({ seasonData, onSeasonChange }: ShareInventoryProps): ReactElement {
   const seasonId = seasonData.season.id;
   const isOnline = useAppState((state) => state.isOnline);
+  const hasLargeText = useHasLargeText();
   const [options, setOptions] = useState(PRESETS.default);
   const sheet = useInventorySheet(seasonData, options);
 
@@ -90,7 +92,7 @@ function ShareInventory({ seasonData, onSeasonChange }: ShareInventoryProps): Re
       <ExportButton sheet={sheet} format="pdf" />
       <Button
         label="Create link"
-        icon="link"
+        icon={hasLargeText ? undefined : 'link'}
         onPress={() => openCreateLinkSheet(seasonId, options)}
         isDisabled={!isOnline}
         className="shrink grow-[4]"

@@ -95,7 +95,7 @@ export function SheetOptionsEditor({
         onChange={(columns) => onChange({ ...options, columns })}
       />
       <DisclosureBanner columns={options.columns} />
-      <View className="-my-3 flex-row items-center justify-between gap-3">
+      <View className="-my-3 flex-row flex-wrap items-center justify-between gap-x-3">
         <Touchable
           label={`Open the preview of ${ticketCount} full screen`}
           onPress={() => navigation.navigate('SheetPreview', { seasonId, options })}

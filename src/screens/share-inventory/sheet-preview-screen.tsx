@@ -6,13 +6,8 @@ import { SheetTable } from '@/components/inventory/sheet-table';
 import { MissingRecordScreen } from '@/components/missing-record-screen';
 import { ScreenContainer } from '@/components/screen-container';
 import { ScreenHeader } from '@/components/screen-header';
-import { AppText } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/empty-state';
-import {
-  EMPTY_SHEET_TITLES,
-  formatSheetSubtitle,
-  formatSheetSummary,
-} from '@/domain/inventory/sheet-labels';
+import { EMPTY_SHEET_TITLES, formatSheetSummary } from '@/domain/inventory/sheet-labels';
 import type { SheetOptions } from '@/domain/inventory/sheet-model';
 import type { SeasonData } from '@/domain/models';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -28,35 +23,27 @@ interface SheetPreviewProps {
 
 function SheetPreview({ seasonData, options }: SheetPreviewProps): ReactElement {
   const sheet = useInventorySheet(seasonData, options);
-  if (sheet.events.length === 0) {
-    return (
-      <EmptyState
-        icon="ticket-outline"
-        title={EMPTY_SHEET_TITLES[sheet.rowFilter]}
-        message="Close the preview to change which tickets it lists."
-      />
-    );
-  }
+  const subtitle = `${sheet.team.shortName} · ${formatSheetSummary(sheet)}`;
   return (
-    <View className="flex-1 gap-2.5 px-3 pb-3">
-      <View className="px-1">
-        <AppText variant="bodyStrong">{formatSheetSummary(sheet)}</AppText>
-        <AppText variant="secondary" color="muted">
-          {sheet.team.shortName} {formatSheetSubtitle(sheet)}
-        </AppText>
-      </View>
-      <SheetTable sheet={sheet} />
-      <EstimatedProfitNote sheet={sheet} />
-    </View>
+    <ScreenContainer header={<ScreenHeader title="Preview" subtitle={subtitle} isClosable />}>
+      {sheet.events.length === 0 ? (
+        <EmptyState
+          icon="ticket-outline"
+          title={EMPTY_SHEET_TITLES[sheet.rowFilter]}
+          message="Close the preview to change which tickets it lists."
+        />
+      ) : (
+        <View className="flex-1 gap-2.5 px-3 pb-3">
+          <SheetTable sheet={sheet} />
+          <EstimatedProfitNote sheet={sheet} />
+        </View>
+      )}
+    </ScreenContainer>
   );
 }
 
 export function SheetPreviewScreen({ route }: RootScreenProps<'SheetPreview'>): ReactElement {
   const seasonData = useAppState((state) => selectSeasonData(state, route.params.seasonId));
   if (!seasonData) return <MissingRecordScreen recordName="season" />;
-  return (
-    <ScreenContainer header={<ScreenHeader title="Preview" isClosable />}>
-      <SheetPreview seasonData={seasonData} options={route.params.options} />
-    </ScreenContainer>
-  );
+  return <SheetPreview seasonData={seasonData} options={route.params.options} />;
 }

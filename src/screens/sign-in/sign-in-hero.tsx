@@ -28,7 +28,7 @@ export function SignInHero({ onBack }: { onBack?: () => void }): ReactElement {
             <Icon name="chevron-back" size={24} color="white" />
           </Touchable>
           <BrandMark size={36} />
-          <AppText variant="heading" color="white">
+          <AppText variant="heading" color="white" allowFontScaling={false}>
             Homestand
           </AppText>
         </View>
@@ -38,12 +38,17 @@ export function SignInHero({ onBack }: { onBack?: () => void }): ReactElement {
           <AppText
             role="heading"
             variant="title"
+            allowFontScaling={false}
             color="white"
             className="mt-5 text-[36px] leading-[42px]"
           >
             Homestand
           </AppText>
-          <AppText color="white" className="mt-1.5 text-[17px] leading-[23px] opacity-90">
+          <AppText
+            color="white"
+            maxFontSizeMultiplier={1.3}
+            className="mt-1.5 text-[17px] leading-[23px] opacity-90"
+          >
             Every seat, every game,{'\n'}and what your season really cost.
           </AppText>
         </View>

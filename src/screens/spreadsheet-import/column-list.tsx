@@ -22,6 +22,8 @@ import {
 } from '@/domain/spreadsheet/import-fields';
 import { listColumnCells, setColumnField } from '@/domain/spreadsheet/match-columns';
 import type { Table } from '@/domain/spreadsheet/read-table';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { mergeClassNames } from '@/lib/class-names';
 
 import type { ImportEditor, UpdateOptions } from './use-import-preview';
 
@@ -49,6 +51,7 @@ function ColumnRow({
   sampleCells,
   updateOptions,
 }: ColumnRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const { header, field } = column;
   const fieldLabel = field ? FIELD_LABELS[field] : UNMATCHED_LABEL;
 
@@ -63,8 +66,12 @@ function ColumnRow({
 
   return (
     <View>
-      <Touchable label={`${header}, ${fieldLabel}`} onPress={chooseField} className={ROW_CLASSES}>
-        <View className="flex-1">
+      <Touchable
+        label={`${header}, ${fieldLabel}`}
+        onPress={chooseField}
+        className={mergeClassNames(ROW_CLASSES, hasLargeText && 'flex-wrap gap-1.5')}
+      >
+        <View className={hasLargeText ? 'w-full' : 'flex-1'}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {header}
           </AppText>
@@ -72,7 +79,12 @@ function ColumnRow({
             {[...new Set(sampleCells)].join(' · ') || 'Empty'}
           </AppText>
         </View>
-        <View className="max-w-[60%] flex-row items-center gap-1.5">
+        <View
+          className={mergeClassNames(
+            'flex-row items-center gap-1.5',
+            hasLargeText ? 'shrink' : 'max-w-[60%]',
+          )}
+        >
           <Pill label={fieldLabel} tone={field ? 'primary' : 'muted'} className="shrink" />
           <Icon name="chevron-down" size={16} color="muted" />
         </View>

@@ -79,9 +79,9 @@ export function ImportSummary({
       <Touchable
         label={`Change columns, ${columnsText}`}
         onPress={onShowColumns}
-        className="min-h-12 flex-row items-center gap-3 px-4 py-3"
+        className="min-h-12 flex-row flex-wrap items-center gap-x-3 px-4 py-3"
       >
-        <AppText variant="secondary" color="muted" numberOfLines={8} className="flex-1">
+        <AppText variant="secondary" color="muted" numberOfLines={8} className="grow basis-44">
           {columnsText}
         </AppText>
         <AppText variant="secondaryStrong" color="primary">

@@ -18,14 +18,14 @@ interface CumulativeLegendProps {
 export function CumulativeLegend({ series, point }: CumulativeLegendProps): ReactElement {
   const colors = useThemeColors();
   return (
-    <View className="flex-row flex-wrap">
+    <View className="flex-row flex-wrap gap-x-2">
       {series.map(({ key, label, color, strokeWidth, strokeDasharray }) => (
         <View
           key={key}
           accessible
           role="group"
           aria-label={`${label} ${formatCompactCents(point[key])}`}
-          className="min-w-[33%] pr-1"
+          className="min-w-[31%]"
         >
           <View className="flex-row items-center gap-1.5">
             <Svg width={16} height={4}>
