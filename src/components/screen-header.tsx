@@ -6,6 +6,8 @@ import { AppText } from './ui/app-text';
 import { IconButton } from './ui/icon-button';
 
 const HEADER_CLASSES = 'min-h-[60px] flex-row items-center gap-2 px-4 py-2';
+/** A larger title would be truncated between the buttons. */
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -35,12 +37,24 @@ export function ScreenHeader({
       />
       <View className="flex-1">
         {title ? (
-          <AppText role="heading" variant="subheading" numberOfLines={1} className="text-center">
+          <AppText
+            role="heading"
+            variant="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            className="text-center"
+          >
             {title}
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="label" color="muted" numberOfLines={1} className="text-center">
+          <AppText
+            variant="label"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            className="text-center"
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -26,9 +28,10 @@ export function RowContent({
   tone,
   leading,
 }: RowContentProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && !hasLargeText ? <IconTile icon={icon} tone={tone} /> : leading}
       <View className="flex-1">
         <AppText variant="bodyStrong" color={tone === 'error' ? 'error' : 'foreground'}>
           {title}
