@@ -1,5 +1,14 @@
-import { type ComponentType, type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { mergeClassNames } from '@/lib/class-names';
@@ -40,6 +49,8 @@ export function TextField({
   leading,
   trailing,
   Input = TextInput,
+  ref,
+  autoFocus = false,
   onFocus,
   onBlur,
   style,
@@ -47,6 +58,16 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  // On iOS, `autoFocus` ignores `selectTextOnFocus`, so typing would extend a prefilled value.
+  const [shouldSelectOnMount] = useState(
+    Platform.OS === 'ios' && autoFocus && inputProps.selectTextOnFocus,
+  );
+  useEffect(() => {
+    if (shouldSelectOnMount) inputRef.current?.focus();
+  }, [shouldSelectOnMount]);
 
   return (
     <FormField {...{ label, isLabelHidden, hint, error, className }}>
@@ -60,6 +81,8 @@ export function TextField({
       >
         {leading}
         <Input
+          ref={inputRef}
+          autoFocus={autoFocus && !shouldSelectOnMount}
           aria-label={label}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
