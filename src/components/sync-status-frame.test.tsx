@@ -25,6 +25,8 @@ async function renderRejectedSale() {
     await store.actions.saveChanges(buildTicketChanges(tickets, sale));
     await store.actions.syncNow();
   });
+  // The review stays pending, and its timer must not fire outside `act`.
+  jest.useFakeTimers();
   fireEvent.press(screen.getByRole('button', { name: '1 change not saved. Review' }));
   return store;
 }
