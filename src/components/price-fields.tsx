@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { getAmountError } from '@/domain/draft-fields';
-import { formatFeesLabel } from '@/domain/tickets/platform-fees';
+import { type FeeDraft, formatFeesLabel, getFeesText } from '@/domain/tickets/platform-fees';
 
 import { AmountField } from './ui/amount-field';
 
@@ -13,15 +13,20 @@ export function PriceField({ error, ...fieldProps }: PriceFieldProps): ReactElem
   return <AmountField {...fieldProps} error={error ?? getAmountError(fieldProps.value)} />;
 }
 
-export function FeesField({
-  soldPriceText,
-  ...fieldProps
-}: LabeledFieldProps & { soldPriceText: string }): ReactElement {
+interface FeesFieldProps extends Omit<LabeledFieldProps, 'value'> {
+  draft: FeeDraft;
+  soldPriceText: string;
+}
+
+/** Shows the typed fee, else the suggested one, which typing replaces. */
+export function FeesField({ draft, soldPriceText, ...fieldProps }: FeesFieldProps): ReactElement {
+  const feesText = getFeesText(draft, soldPriceText);
   return (
     <PriceField
-      label={formatFeesLabel(soldPriceText, fieldProps.value)}
+      label={formatFeesLabel(soldPriceText, feesText)}
       aria-label="Fees"
-      selectTextOnFocus
+      value={feesText}
+      selectTextOnFocus={draft.typedFeesText === null && feesText !== ''}
       {...fieldProps}
     />
   );

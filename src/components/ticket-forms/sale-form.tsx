@@ -76,7 +76,7 @@ function SaleForm({
   const { draft, updateDraft, confirmDismiss } = useFormDraft(() =>
     createSaleDraft(seasons, event, preset, formatIsoDate(new Date())),
   );
-  const { priceText, feesText, errors, changeSet } = parseSaleDraft(event, draft);
+  const { priceText, errors, changeSet } = parseSaleDraft(event, draft);
   const { bindField, focusField, submitForm } = useFormSubmit(errors);
   const options = getSeatOptions([event]);
   if (options.selectableTickets.length === 0) {
@@ -117,7 +117,7 @@ function SaleForm({
       >
         <FeesField
           soldPriceText={priceText}
-          value={feesText}
+          draft={draft}
           onChangeText={(typedFeesText) => updateDraft({ typedFeesText })}
           className="flex-1"
           {...bindField('fees')}

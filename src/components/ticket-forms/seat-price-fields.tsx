@@ -56,7 +56,8 @@ export function SeatPriceFields({
               : undefined
           }
           autoFocus
-          selectTextOnFocus
+          // The selection is asynchronous, so in a blank field it could take the first typed digit.
+          selectTextOnFocus={draft.typedPriceText === null && priceText !== ''}
           className="flex-1"
           {...bindField('price')}
         />

@@ -24,7 +24,7 @@ function formatStatusCounts(counts: Iterable<readonly [DisplayStatus, number]>):
 /** Formats as `162 games · 81 in package · 26 sold, 8 listed`, omitting redundant parts. */
 export function formatSeasonCounts(seasonData: SeasonData): string {
   const { events } = seasonData;
-  const { sold, listed } = getSeasonTotals(seasonData).ticketCounts;
+  const { sold, listed, given } = getSeasonTotals(seasonData).ticketCounts;
   const packageEventCount = events.filter((event) => event.purchaseType === 'package').length;
   return [
     formatCount(events.length, 'game'),
@@ -32,6 +32,7 @@ export function formatSeasonCounts(seasonData: SeasonData): string {
     formatStatusCounts([
       ['sold', sold],
       ['listed', listed],
+      ['given', given],
     ]),
   ]
     .filter(Boolean)

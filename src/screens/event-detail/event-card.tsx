@@ -43,7 +43,7 @@ export function EventCard({
           {[formatEventDateTime(event), event.venue].filter(Boolean).join(' · ')}
         </AppText>
         {note !== '' && (
-          <View className="mt-1.5 rounded-pill bg-black/30 px-2 py-[3px]">
+          <View className="mt-1.5 rounded-pill border border-white/20 bg-black/25 px-2 py-0.5">
             <AppText variant="label" color="white" className="text-center">
               {note}
             </AppText>

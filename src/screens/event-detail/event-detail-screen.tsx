@@ -17,7 +17,7 @@ import { SeatActionTiles } from './seat-action-tiles';
 import { SeatRows } from './seat-rows';
 
 /** With more seats, the actions go above the card, where they are visible without scrolling. */
-const MAX_SEAT_COUNT_ABOVE_ACTIONS = 4;
+const MAX_SEAT_COUNT_ABOVE_ACTIONS = 3;
 
 export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): ReactElement {
   const { eventId } = route.params;

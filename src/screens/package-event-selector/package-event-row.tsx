@@ -48,6 +48,7 @@ export const PackageEventRow = memo(function PackageEventRow({
   const details = getPurchaseNote(event, eventEdit) ?? formatEventDetails(event);
   const eventLabel = `${matchup}, ${formatWeekdayDate(start)}`;
   const isInPackage = isEventInPackage(event, eventEdit);
+  const storedText = getFaceValueText(event);
   const error = getFaceValueError(event, eventEdit);
 
   return (
@@ -77,7 +78,7 @@ export const PackageEventRow = memo(function PackageEventRow({
             label={`Face value per seat, ${eventLabel}`}
             isLabelHidden
             placeholder={hasMixedFaceValues(event) ? 'Varies' : 'Face'}
-            selectTextOnFocus
+            selectTextOnFocus={eventEdit?.faceValueText === undefined && storedText !== ''}
             value={getFaceValueText(event, eventEdit)}
             onChangeText={(faceValueText) => onEdit(event, { faceValueText })}
             className={isFieldInline ? 'w-[108px]' : 'px-2.5 pb-2.5'}

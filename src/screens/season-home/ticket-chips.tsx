@@ -72,7 +72,7 @@ export function MutedTicketChips({ tickets }: { tickets: readonly Ticket[] }): R
         tickets.length > MAX_PILL_COUNT ? (
           <View key={id} className="size-2 rounded-full border border-muted/40" />
         ) : (
-          <View key={id} className="rounded-pill border border-dashed border-muted/30 px-1.5 py-px">
+          <View key={id} className="rounded-pill border border-dashed border-muted/30 px-1 py-px">
             <AppText variant="caption" color="muted">
               {STATUS_LABELS.held}
             </AppText>

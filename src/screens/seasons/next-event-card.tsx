@@ -44,7 +44,7 @@ export function NextEventCard({ nextEvent, now }: NextEventCardProps): ReactElem
             <AppText variant="overline" color="white">
               Next game
             </AppText>
-            <View className="rounded-pill bg-black/25 px-2 py-[3px]">
+            <View className="rounded-pill border border-white/20 bg-black/25 px-2 py-0.5">
               <AppText variant="label" color="white">
                 {formatDaysUntil(event, now)}
               </AppText>

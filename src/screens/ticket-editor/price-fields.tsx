@@ -5,7 +5,7 @@ import { FeesField, PriceField } from '@/components/price-fields';
 import { PlatformPicker } from '@/components/ticket-forms/platform-picker';
 import { Banner } from '@/components/ui/banner';
 import { formatCents } from '@/domain/money';
-import { getFeesText, isFeeUnknown, selectPlatform } from '@/domain/tickets/platform-fees';
+import { isFeeUnknown, selectPlatform } from '@/domain/tickets/platform-fees';
 import type { TicketAmountField } from '@/domain/tickets/ticket-draft';
 import {
   getRelistPriceCents,
@@ -63,7 +63,7 @@ export function PriceFields({
         />
         <FeesField
           soldPriceText={draft.soldPriceText}
-          value={getFeesText(draft, draft.soldPriceText)}
+          draft={draft}
           onChangeText={(typedFeesText) => onChange({ typedFeesText })}
           className="flex-1"
           {...bindField('fees')}
