@@ -3,7 +3,7 @@ import type { EventWithTickets, PurchaseType, SeasonData, Ticket } from './model
 import { getSplitPartCents } from './money';
 import { getDisplayStatus } from './ticket-status';
 
-export interface TicketCost {
+interface TicketCost {
   cents: number;
   /** Whether `cents` is a fallback, because no face value or purchase cost was entered. */
   isEstimated: boolean;

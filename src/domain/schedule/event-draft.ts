@@ -31,7 +31,7 @@ export interface EventDraft extends SharedFields {
   purchaseCostText: string;
 }
 
-export type EventValues = SharedFields &
+type EventValues = SharedFields &
   Pick<EventRecord, 'startsAt' | 'opponentTeamId' | 'venue' | 'purchaseCostCents'>;
 
 /** Returns the venue of the season's last home game, or blank. */

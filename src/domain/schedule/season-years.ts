@@ -4,7 +4,7 @@ import type { League } from '../models';
 
 export type SeasonPhase = 'finished' | 'inProgress' | 'next' | 'later';
 
-export interface SeasonYearOption {
+interface SeasonYearOption {
   year: number;
   phase: SeasonPhase;
 }

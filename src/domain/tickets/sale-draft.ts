@@ -32,7 +32,6 @@ export type SalePreset = Partial<SaleDraft> & Pick<SaleDraft, 'seats'>;
 
 interface ParsedSaleDraft {
   priceText: string;
-  feesText: string;
   errors: FieldErrors<'purchaseCost' | 'seats' | 'price' | 'fees'>;
   /** Complete only when `errors` is empty; until then it serves the live cost and profit. */
   changeSet: ChangeSet;
@@ -94,7 +93,6 @@ export function parseSaleDraft(event: EventWithTickets, draft: SaleDraft): Parse
 
   return {
     priceText,
-    feesText,
     errors: {
       purchaseCost: getAmountError(draft.purchaseCostText),
       seats: getSeatSelectionError(draft.seats),

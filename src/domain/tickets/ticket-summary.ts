@@ -3,7 +3,7 @@ import { formatCents, formatCompactCents, formatSignedCents } from '../money';
 import { getEffectivePurchaseType, getTicketCost, getTicketProfitCents } from '../ticket-costs';
 
 /** The text of a ticket's row in Event Detail. */
-export interface TicketSummary {
+interface TicketSummary {
   /** The sold price, else the list price. */
   price: string | null;
   detail: string;

@@ -64,22 +64,21 @@ interface FailureActionsProps {
 }
 
 function FailureActions({ failure, isManual, onSubmit }: FailureActionsProps): ReactElement {
-  const isManualEntryPrimary = isNotPublished(failure);
+  const retryProps = {
+    label: 'Retry',
+    icon: 'refresh',
+    onPress: () => onSubmit({ isManual }),
+  } as const;
+  const manualProps = { label: 'Add games manually', onPress: () => onSubmit({ isManual: true }) };
+  if (failure.wasOffline || isManual) return <Button {...retryProps} />;
+
+  const [primaryProps, secondaryProps] = isNotPublished(failure)
+    ? [manualProps, retryProps]
+    : [retryProps, manualProps];
   return (
     <>
-      <Button
-        label="Retry"
-        icon="refresh"
-        variant={isManualEntryPrimary ? 'secondary' : 'primary'}
-        onPress={() => onSubmit({ isManual })}
-      />
-      {!failure.wasOffline && !isManual && (
-        <Button
-          label="Add games manually"
-          variant={isManualEntryPrimary ? 'primary' : 'secondary'}
-          onPress={() => onSubmit({ isManual: true })}
-        />
-      )}
+      <Button {...primaryProps} />
+      <Button {...secondaryProps} variant="secondary" />
     </>
   );
 }

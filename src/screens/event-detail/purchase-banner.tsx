@@ -23,8 +23,8 @@ export function PurchaseBanner({ event }: { event: EventWithTickets }): ReactEle
     <Banner
       tone="primary"
       icon="ticket-outline"
-      title="Not in your package"
-      message="Left out of your costs."
+      title="Not in package"
+      message="It adds no cost."
       action={{ label: 'I have tickets', onPress }}
     />
   );

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DateBlock } from '@/components/date-block';
+import { DetailLine } from '@/components/detail-line';
 import { DisruptionLabel } from '@/components/disruption-label';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -16,14 +17,12 @@ import { useAppState } from '@/store/app-context';
 
 import { usePendingActionCommands } from './use-pending-action-commands';
 
-function formatDetails({ kind, team, tickets }: PendingAction): string {
+function listDetails({ kind, team, tickets }: PendingAction): string[] {
   if (kind !== 'payout' && kind !== 'disruptedSale') {
-    return `${team.shortName} · ${formatSeats(tickets.map((ticket) => ticket.seat))}`;
+    return [team.shortName, formatSeats(tickets.map((ticket) => ticket.seat))];
   }
-  const platforms = new Set(tickets.map((ticket) => ticket.platform));
-  return [team.shortName, formatCents(sumNetProceedsCents(tickets)), ...platforms]
-    .filter(Boolean)
-    .join(' · ');
+  const platforms = new Set(tickets.flatMap((ticket) => ticket.platform ?? []));
+  return [team.shortName, formatCents(sumNetProceedsCents(tickets)), ...platforms];
 }
 
 export const PendingActionRow = memo(function PendingActionRow(
@@ -36,21 +35,19 @@ export const PendingActionRow = memo(function PendingActionRow(
   const start = getEventStart(event);
   const matchup = formatMatchup(event, opponentTeam);
   const eventLabel = `${matchup}, ${formatMonthDay(start)}`;
-  const details = formatDetails(action);
+  const details = listDetails(action);
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 px-3 py-2.5">
       <Touchable
-        label={[eventLabel, details, getDisruptionLabel(event)].filter(Boolean).join(', ')}
+        label={[eventLabel, ...details, getDisruptionLabel(event)].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
         className="min-h-11 grow basis-40 flex-row items-center gap-2.5"
       >
         <DateBlock date={start} showsMonth />
         <View className="flex-1">
           <AppText variant="bodyStrong">{matchup}</AppText>
-          <AppText variant="secondary" color="muted">
-            {details}
-          </AppText>
+          <DetailLine parts={details} color="muted" />
           <DisruptionLabel event={event} />
         </View>
       </Touchable>

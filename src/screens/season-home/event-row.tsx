@@ -117,17 +117,14 @@ export const EventRow = memo(function EventRow({
   const isSelectable = isSelected !== undefined;
   const isPurchased = isEventPurchased(event);
   const isWide = width / fontScale >= MIN_WIDTH_FOR_LOGO;
+  const hasSpareWidth = isWide || !isSelectable;
   const hasInlineChips =
     (!isPurchased || event.tickets.length <= MAX_STACKED_CHIP_COUNT) &&
     width / fontScale >= MIN_WIDTH_FOR_INLINE_CHIPS;
   const chips = isPurchased ? (
-    <TicketChips
-      tickets={event.tickets}
-      isStacked={hasInlineChips}
-      showsPrices={isWide || !isSelectable}
-    />
+    <TicketChips tickets={event.tickets} isStacked={hasInlineChips} showsPrices={hasSpareWidth} />
   ) : (
-    <MutedTicketChips tickets={event.tickets} />
+    hasSpareWidth && <MutedTicketChips tickets={event.tickets} />
   );
 
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DetailLine } from '@/components/detail-line';
 import { NetCostSummary } from '@/components/net-cost-summary';
 import { TeamGradient } from '@/components/team-gradient';
 import { TeamLogo } from '@/components/team-logo';
@@ -50,9 +51,10 @@ export const SeasonSummary = memo(function SeasonSummary({
             <AppText role="heading" variant="subheading" color="white" className="text-[20px]">
               {team.name}
             </AppText>
-            <AppText variant="secondary" color="white">
-              {`${formatSeasonYear(season)} · ${formatSeatLocation(season)}`}
-            </AppText>
+            <DetailLine
+              parts={[formatSeasonYear(season), formatSeatLocation(season)]}
+              color="white"
+            />
           </View>
         </TeamGradient>
         <View className="gap-2 px-4 py-3">

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DetailLine } from '@/components/detail-line';
 import { StatusPill } from '@/components/status-pill';
 import { TeamGradient } from '@/components/team-gradient';
 import { TeamLogo } from '@/components/team-logo';
@@ -24,11 +25,11 @@ export function NextEventCard({ nextEvent, now }: NextEventCardProps): ReactElem
   const { event, tickets, seasonData } = nextEvent;
   const { season, team } = seasonData;
   const seats = tickets.map((ticket) => ticket.seat);
-  const schedule = [formatEventDateTime(event), event.venue].filter(Boolean).join(' · ');
+  const schedule = [formatEventDateTime(event), event.venue].filter((part) => part !== null);
   const label = [
     `Next game: ${team.shortName} ${formatMatchup(event)}`,
     formatDaysUntil(event, now),
-    schedule,
+    ...schedule,
     formatSeatLocation({ ...season, seats }),
     formatTicketStatuses(tickets),
   ].join(', ');
@@ -56,9 +57,7 @@ export function NextEventCard({ nextEvent, now }: NextEventCardProps): ReactElem
               <AppText variant="subheading" color="white" className="text-[20px]">
                 {formatMatchup(event)}
               </AppText>
-              <AppText variant="secondary" color="white">
-                {schedule}
-              </AppText>
+              <DetailLine parts={schedule} color="white" />
             </View>
           </View>
         </TeamGradient>
