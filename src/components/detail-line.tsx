@@ -9,15 +9,25 @@ interface DetailLineProps {
   color: TextColor;
 }
 
-/** Joins `parts` with dots and wraps between them, so that `Seats 7–8` stays on one line. */
+/**
+ * Separates `parts` with dots and wraps between them, so that `Seats 7–8` stays on one line.
+ * Every part has a leading dot; the negative margin clips the one that starts a line.
+ */
 export function DetailLine({ parts, color }: DetailLineProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-1">
-      {parts.map((part, index) => (
-        <AppText key={index} variant="secondary" color={color} className="shrink">
-          {index < parts.length - 1 ? `${part} ·` : part}
-        </AppText>
-      ))}
+    <View className="overflow-hidden">
+      <View className="-ml-3 flex-row flex-wrap">
+        {parts.map((part, index) => (
+          <View key={index} className="shrink flex-row">
+            <AppText aria-hidden variant="secondary" color={color} className="w-3 text-center">
+              ·
+            </AppText>
+            <AppText variant="secondary" color={color} className="shrink">
+              {part}
+            </AppText>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

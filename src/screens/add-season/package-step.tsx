@@ -45,11 +45,15 @@ interface PackageStepProps {
   onSubmit: (season: NewSeason) => void;
 }
 
-function formatSummary(team: Team, year: number, { section, row, seatsText }: SeasonDraft): string {
+function listSummaryParts(
+  team: Team,
+  year: number,
+  { section, row, seatsText }: SeasonDraft,
+): string[] {
   const seatList = parseSeatList(seatsText);
   const seats = seatList.isValid ? seatList.value : [];
   const location = formatSeatLocation({ section: section.trim(), row: row.trim(), seats });
-  return `${team.shortName} · ${formatSeasonYear({ league: team.league, year })} · ${location}`;
+  return [team.shortName, formatSeasonYear({ league: team.league, year }), location];
 }
 
 export function PackageStep({
@@ -82,7 +86,7 @@ export function PackageStep({
       <ScreenScrollView>
         <StepHeading
           title="What did you pay?"
-          summary={{ team, text: formatSummary(team, year, draft) }}
+          summary={{ team, parts: listSummaryParts(team, year, draft) }}
         />
         <PackageCostField
           value={draft.packageCostText}

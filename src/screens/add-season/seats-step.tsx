@@ -23,7 +23,7 @@ interface SeatsStepProps {
 export function SeatsStep({ team, year, draft, onChange, onNext }: SeatsStepProps): ReactElement {
   const form = useFormSubmit({ seats: getParseError(parseSeatList(draft.seatsText)) });
   const submitSeats = (): void => form.submitForm(onNext);
-  const text = `${team.shortName} · ${formatSeasonYear({ league: team.league, year })}`;
+  const parts = [team.shortName, formatSeasonYear({ league: team.league, year })];
 
   return (
     <WizardStep
@@ -31,7 +31,7 @@ export function SeatsStep({ team, year, draft, onChange, onNext }: SeatsStepProp
       footer={<Button label="Next" onPress={submitSeats} className="flex-1" />}
     >
       <ScreenScrollView>
-        <StepHeading title="Where do you sit?" summary={{ team, text }} />
+        <StepHeading title="Where do you sit?" summary={{ team, parts }} />
         <SeatFields
           draft={draft}
           onChange={onChange}

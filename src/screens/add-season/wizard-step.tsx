@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DetailLine } from '@/components/detail-line';
 import { ScreenContainer } from '@/components/screen-container';
 import { ScreenHeader } from '@/components/screen-header';
 import { TeamLogo } from '@/components/team-logo';
@@ -52,7 +53,7 @@ export function WizardStep({ stepNumber, children, footer }: WizardStepProps): R
 interface StepHeadingProps {
   title: string;
   /** The team and the answers of the earlier steps. */
-  summary?: { team: Team; text: string };
+  summary?: { team: Team; parts: string[] };
 }
 
 export function StepHeading({ title, summary }: StepHeadingProps): ReactElement {
@@ -64,9 +65,9 @@ export function StepHeading({ title, summary }: StepHeadingProps): ReactElement 
       {summary && (
         <View className="flex-row items-center gap-3">
           <TeamLogo team={summary.team} size={30} />
-          <AppText variant="secondary" color="muted" className="flex-1">
-            {summary.text}
-          </AppText>
+          <View className="flex-1">
+            <DetailLine parts={summary.parts} color="muted" />
+          </View>
         </View>
       )}
     </View>

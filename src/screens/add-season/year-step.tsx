@@ -30,7 +30,7 @@ export function YearStep({ team, selectedYear, onSelect, onNext }: YearStepProps
   return (
     <WizardStep stepNumber={3} footer={<Button label="Next" onPress={onNext} className="flex-1" />}>
       <ScreenScrollView>
-        <StepHeading title="Which season?" summary={{ team, text: team.name }} />
+        <StepHeading title="Which season?" summary={{ team, parts: [team.name] }} />
         <View role="radiogroup" aria-label="Season" className="gap-3">
           {options.map(({ year, phase }) => (
             <OptionRow

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/screen-container';
@@ -29,9 +29,11 @@ function getInitialScope(events: readonly EventWithTickets[]): 'home' | 'all' {
 interface PackageEventListProps {
   events: readonly EventWithTickets[];
   editor: PackageDraftEditor;
+  /** Scrolls with the list. */
+  header: ReactNode;
 }
 
-export function PackageEventList({ events, editor }: PackageEventListProps): ReactElement {
+export function PackageEventList({ events, editor, header }: PackageEventListProps): ReactElement {
   const [scope, setScope] = useState(() => getInitialScope(events));
   const homeEvents = useMemo(() => events.filter((event) => event.isHome), [events]);
   const visibleEvents = scope === 'home' ? homeEvents : events;
@@ -48,31 +50,34 @@ export function PackageEventList({ events, editor }: PackageEventListProps): Rea
       renderScrollComponent={renderScrollView}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View className="-mb-1.5 gap-1.5 px-4 pt-1">
-          <SegmentedControl
-            label="Games to show"
-            options={[
-              { value: 'home', label: `Home games · ${homeEvents.length}` },
-              { value: 'all', label: `All games · ${events.length}` },
-            ]}
-            value={scope}
-            onChange={setScope}
-          />
-          <ChipGroup isScrollable>
-            <AppText variant="secondaryStrong" color="muted" className="self-center pr-0.5">
-              Select
-            </AppText>
-            {SELECTION_PRESETS.map((preset) => (
-              <Chip
-                key={preset.label}
-                role="button"
-                label={preset.label}
-                accessibilityLabel={`Select ${preset.label}`}
-                onPress={() => editor.applyPreset(preset, visibleEvents)}
-              />
-            ))}
-          </ChipGroup>
-        </View>
+        <>
+          {header}
+          <View className="-mb-1.5 gap-1.5 px-4 pt-1">
+            <SegmentedControl
+              label="Games to show"
+              options={[
+                { value: 'home', label: `Home games · ${homeEvents.length}` },
+                { value: 'all', label: `All games · ${events.length}` },
+              ]}
+              value={scope}
+              onChange={setScope}
+            />
+            <ChipGroup isScrollable>
+              <AppText variant="secondaryStrong" color="muted" className="self-center pr-0.5">
+                Select
+              </AppText>
+              {SELECTION_PRESETS.map((preset) => (
+                <Chip
+                  key={preset.label}
+                  role="button"
+                  label={preset.label}
+                  accessibilityLabel={`Select ${preset.label}`}
+                  onPress={() => editor.applyPreset(preset, visibleEvents)}
+                />
+              ))}
+            </ChipGroup>
+          </View>
+        </>
       }
       renderItem={({ item }) => (
         <PackageEventRow

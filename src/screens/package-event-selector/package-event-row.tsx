@@ -21,10 +21,9 @@ import {
   hasMixedFaceValues,
   isEventInPackage,
 } from '@/domain/seasons/package-draft';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useAppState } from '@/store/app-context';
 
-/** Above this font scale, the face value field moves below the event's text. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 /** Below this window width, the date joins the details to leave the field its width. */
 const MIN_WIDTH_FOR_DATE_BLOCK = 360;
 
@@ -40,9 +39,8 @@ export const PackageEventRow = memo(function PackageEventRow({
 }: PackageEventRowProps): ReactElement {
   const { event } = item;
   const opponentTeam = useAppState((state) => findOpponentTeam(event, state.data.teamsById));
-  const { width, fontScale } = useWindowDimensions();
-  const isFieldInline = fontScale <= MAX_INLINE_FONT_SCALE;
-  const hasDateBlock = width >= MIN_WIDTH_FOR_DATE_BLOCK;
+  const isFieldInline = !useHasLargeText();
+  const hasDateBlock = useWindowDimensions().width >= MIN_WIDTH_FOR_DATE_BLOCK;
   const start = getEventStart(event);
   const matchup = formatMatchup(event, opponentTeam);
   const details = getPurchaseNote(event, eventEdit) ?? formatEventDetails(event);

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { SeasonData } from '@/domain/models';
 import { getPackageTotals } from '@/domain/seasons/package-draft';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppState } from '@/store/app-context';
 import { selectSeasonData } from '@/store/selectors';
@@ -22,6 +23,8 @@ function PackageEventSelector({ seasonData }: { seasonData: SeasonData }): React
   const { season, events } = seasonData;
   const editor = usePackageDraft(events);
   const totals = getPackageTotals(events, editor.draft);
+  const hasLargeText = useHasLargeText();
+  const totalCard = <PackageTotalCard totals={totals} packageCostCents={season.packageCostCents} />;
 
   return (
     <ScreenContainer
@@ -39,8 +42,9 @@ function PackageEventSelector({ seasonData }: { seasonData: SeasonData }): React
         </>
       }
     >
-      <PackageTotalCard totals={totals} packageCostCents={season.packageCostCents} />
-      <PackageEventList events={events} editor={editor} />
+      {/* With large text, a pinned card would leave no room for a field above the keyboard. */}
+      {!hasLargeText && totalCard}
+      <PackageEventList events={events} editor={editor} header={hasLargeText && totalCard} />
     </ScreenContainer>
   );
 }

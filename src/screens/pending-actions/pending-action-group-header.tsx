@@ -8,6 +8,7 @@ import { formatCents } from '@/domain/money';
 import { type PendingActionGroup, sumNetProceedsCents } from '@/domain/seasons/pending-actions';
 import { MARK_ATTENDED, MARK_PAYOUT_RECEIVED } from '@/domain/tickets/bulk-actions';
 import { useBulkAction } from '@/hooks/use-bulk-action';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 function formatGroupSubtitle({ kind, actions }: PendingActionGroup): string {
   switch (kind) {
@@ -25,11 +26,12 @@ function formatGroupSubtitle({ kind, actions }: PendingActionGroup): string {
 }
 
 export function PendingActionGroupHeader({ group }: { group: PendingActionGroup }): ReactElement {
+  const hasLargeText = useHasLargeText();
   const runBulkAction = useBulkAction(group.actions.flatMap(({ tickets }) => tickets));
 
   return (
-    <View className="flex-row items-center gap-3 bg-background px-4 pb-2 pt-4">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 bg-background px-4 pb-2 pt-4">
+      <View className={hasLargeText ? 'w-full' : 'flex-1'}>
         <AppText role="heading" variant="subheading">
           {PENDING_ACTION_TEXTS[group.kind].title}
         </AppText>
@@ -41,7 +43,6 @@ export function PendingActionGroupHeader({ group }: { group: PendingActionGroup 
         <Button
           label="Mark all paid"
           isCompact
-          className="max-w-[50%]"
           onPress={() => runBulkAction(MARK_PAYOUT_RECEIVED)}
         />
       )}
@@ -50,7 +51,6 @@ export function PendingActionGroupHeader({ group }: { group: PendingActionGroup 
           label="Went to all"
           variant="secondary"
           isCompact
-          className="max-w-[50%]"
           onPress={() => runBulkAction(MARK_ATTENDED)}
         />
       )}

@@ -13,6 +13,7 @@ import { getEventStart } from '@/domain/event-time';
 import { findOpponentTeam, formatMatchup, formatSeats, getDisruptionLabel } from '@/domain/labels';
 import { formatCents } from '@/domain/money';
 import { type PendingAction, sumNetProceedsCents } from '@/domain/seasons/pending-actions';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useAppState } from '@/store/app-context';
 
 import { usePendingActionCommands } from './use-pending-action-commands';
@@ -32,6 +33,7 @@ export const PendingActionRow = memo(function PendingActionRow(
   const { event } = action;
   const commands = usePendingActionCommands(action);
   const opponentTeam = useAppState((state) => findOpponentTeam(event, state.data.teamsById));
+  const hasLargeText = useHasLargeText();
   const start = getEventStart(event);
   const matchup = formatMatchup(event, opponentTeam);
   const eventLabel = `${matchup}, ${formatMonthDay(start)}`;
@@ -42,7 +44,7 @@ export const PendingActionRow = memo(function PendingActionRow(
       <Touchable
         label={[eventLabel, ...details, getDisruptionLabel(event)].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
-        className="min-h-11 grow basis-40 flex-row items-center gap-2.5"
+        className={`min-h-11 grow flex-row items-center gap-2.5 ${hasLargeText ? 'basis-full' : 'basis-40'}`}
       >
         <DateBlock date={start} showsMonth />
         <View className="flex-1">

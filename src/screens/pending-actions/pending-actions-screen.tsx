@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { listPendingActionGroups } from '@/domain/seasons/pending-actions';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useNow } from '@/hooks/use-now';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppState } from '@/store/app-context';
@@ -35,6 +36,7 @@ function NoPendingActionsState(): ReactElement {
 export function PendingActionsScreen({ route }: RootScreenProps<'PendingActions'>): ReactElement {
   const firstKind = route.params?.firstKind;
   const seasons = useAppState((state) => state.data.seasons);
+  const hasLargeText = useHasLargeText();
   const now = useNow();
   const sections = useMemo(
     () =>
@@ -55,7 +57,7 @@ export function PendingActionsScreen({ route }: RootScreenProps<'PendingActions'
           sections={sections}
           keyExtractor={({ event }) => event.id}
           windowSize={5}
-          stickySectionHeadersEnabled
+          stickySectionHeadersEnabled={!hasLargeText}
           contentContainerStyle={styles.content}
           ListEmptyComponent={NoPendingActionsState}
           renderSectionHeader={({ section }) => <PendingActionGroupHeader group={section.group} />}

@@ -124,7 +124,7 @@ export const EventRow = memo(function EventRow({
   const chips = isPurchased ? (
     <TicketChips tickets={event.tickets} isStacked={hasInlineChips} showsPrices={hasSpareWidth} />
   ) : (
-    hasSpareWidth && <MutedTicketChips tickets={event.tickets} />
+    hasSpareWidth && <MutedTicketChips tickets={event.tickets} isStacked={hasInlineChips} />
   );
 
   return (

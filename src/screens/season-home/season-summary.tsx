@@ -48,7 +48,12 @@ export const SeasonSummary = memo(function SeasonSummary({
         <TeamGradient team={team} className="flex-row items-center gap-3 p-4">
           <TeamLogo team={team} isInverted />
           <View className="flex-1 gap-0.5">
-            <AppText role="heading" variant="subheading" color="white" className="text-[20px]">
+            <AppText
+              role="heading"
+              variant="heading"
+              color="white"
+              className="text-[20px] leading-[24px]"
+            >
               {team.name}
             </AppText>
             <DetailLine

@@ -65,9 +65,12 @@ export function TicketChips({ tickets, isStacked, showsPrices }: TicketChipsProp
 }
 
 /** The chips of an event that was not purchased, whose tickets are all held. */
-export function MutedTicketChips({ tickets }: { tickets: readonly Ticket[] }): ReactElement {
+export function MutedTicketChips({
+  tickets,
+  isStacked,
+}: Omit<TicketChipsProps, 'showsPrices'>): ReactElement {
   return (
-    <View className="max-w-[90px] flex-row flex-wrap gap-1">
+    <View className={`flex-row flex-wrap justify-end gap-1 ${isStacked ? 'max-w-[90px]' : ''}`}>
       {tickets.map(({ id }) =>
         tickets.length > MAX_PILL_COUNT ? (
           <View key={id} className="size-2 rounded-full border border-muted/40" />

@@ -54,7 +54,7 @@ export function NextEventCard({ nextEvent, now }: NextEventCardProps): ReactElem
           <View className="flex-row items-center gap-3">
             <TeamLogo team={team} isInverted />
             <View className="flex-1 gap-0.5">
-              <AppText variant="subheading" color="white" className="text-[20px]">
+              <AppText variant="heading" color="white" className="text-[20px] leading-[24px]">
                 {formatMatchup(event)}
               </AppText>
               <DetailLine parts={schedule} color="white" />
