@@ -1,3 +1,5 @@
+import { importUpcomingSeason } from './upcoming-season';
+
 const DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
   dateStyle: 'short',
   timeZone: 'America/New_York',
@@ -10,21 +12,13 @@ export function formatLedgerDate({ startsAt, timeTbd }) {
 
 /** Creates a baseball season in section 112, row F, seats 7 and 8. */
 export async function createBaseballSeason(api) {
-  const seasonId = await api.importSeason({
+  const { seasonId, homeEvents } = await importUpcomingSeason(api, {
     teamId: 'MLB-10',
-    year: new Date().getFullYear(),
     section: '112',
     row: 'F',
-    seats: ['7', '8'],
-    packageCostCents: 648_000,
-    faceValueCents: null,
-    packageScope: 'home',
     includesPreseason: true,
   });
-  const homeEvents = (await api.listEvents(seasonId)).filter(
-    (event) => event.isHome && event.gameType === 'regular',
-  );
-  return { seasonId, homeEvents };
+  return { seasonId, homeEvents: homeEvents.filter((event) => event.gameType === 'regular') };
 }
 
 /** Taps "Choose a file" and picks a file with `content`. */

@@ -6,6 +6,8 @@ import { SheetPreviewScreen } from './sheet-preview-screen';
 import { buildSeasonData } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render-screen';
 
+jest.useFakeTimers();
+
 it('totals all 3,240 tickets but renders only the first rows', async () => {
   const seats = Array.from({ length: 20 }, (_, index) => String(index + 1));
   const tickets = seats.map((seat) => ({ seat, faceValueCents: 1000 }));
