@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Card, RowGroup } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { Chip, ChipGroup } from '@/components/ui/chip';
-import { ToggleRow } from '@/components/ui/toggle';
-import type { EventRecord } from '@/domain/models';
 import { quoteCell } from '@/domain/spreadsheet/cell-text';
 import { FIELD_LABELS } from '@/domain/spreadsheet/import-fields';
 import { setColumnField } from '@/domain/spreadsheet/match-columns';
@@ -60,18 +58,11 @@ function QuestionCard<Value>({
   );
 }
 
-interface ImportQuestionsProps {
-  events: readonly EventRecord[];
-  editor: ImportEditor;
-}
-
 /** The choices that the spreadsheet leaves open. Each shows only where it changes the result. */
-export function ImportQuestions({ events, editor }: ImportQuestionsProps): ReactElement {
+export function ImportQuestions({ editor }: { editor: ImportEditor }): ReactElement {
   const { options, preview, updateOptions } = editor;
   const { columns } = options;
   const ambiguousColumn = columns.find(({ isAmbiguous }) => isAmbiguous);
-  const usesGameNumbers = columns.some(({ field }) => field === 'gameNumber');
-  const hasPreseason = events.some((event) => event.gameType === 'pre' && event.isHome);
 
   return (
     <>
@@ -96,22 +87,6 @@ export function ImportQuestions({ events, editor }: ImportQuestionsProps): React
             }))
           }
         />
-      )}
-      {usesGameNumbers && !hasPreseason && (
-        <AppText variant="secondary" color="muted">
-          Game 1 is the home opener. If your numbers count preseason games, add those in Season
-          Settings first.
-        </AppText>
-      )}
-      {usesGameNumbers && hasPreseason && (
-        <RowGroup>
-          <ToggleRow
-            title="Count preseason games"
-            subtitle={`Game 1 is the ${options.isPreseasonCounted ? 'first preseason home game' : 'home opener'}`}
-            isOn={options.isPreseasonCounted}
-            onChange={(isPreseasonCounted) => updateOptions(() => ({ isPreseasonCounted }))}
-          />
-        </RowGroup>
       )}
     </>
   );

@@ -14,6 +14,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 
 import { ColumnList } from './column-list';
+import { GameNumbering } from './game-numbering';
 import { ImportQuestions } from './import-questions';
 import { ImportSummary } from './import-summary';
 import { OtherLocations } from './other-locations';
@@ -94,6 +95,7 @@ export function ReviewStep({
         <ColumnList table={source.table} editor={editor} />
       ) : (
         <PreviewList editor={editor}>
+          <ImportQuestions editor={editor} />
           <ImportSummary
             sourceName={source.name}
             seasonData={seasonData}
@@ -101,7 +103,7 @@ export function ReviewStep({
             onShowColumns={() => setTab('columns')}
           />
           <OutcomeBanner preview={preview} />
-          <ImportQuestions events={seasonData.events} editor={editor} />
+          <GameNumbering events={seasonData.events} editor={editor} />
           <OtherLocations editor={editor} />
         </PreviewList>
       )}
