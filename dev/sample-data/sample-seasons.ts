@@ -5,6 +5,9 @@ import { buildSampleTickets } from './sample-tickets';
 
 type NewSeason = components['schemas']['NewSeason'];
 
+/** Sample prices are set around the face value, or around this amount when there is none. */
+const DEFAULT_BASE_CENTS = 15_000;
+
 /** Returns the year of the season that began most recently, given its zero-based `startMonth`. */
 function getLatestStartYear(startMonth: number, now: Date): number {
   return now.getMonth() >= startMonth ? now.getFullYear() : now.getFullYear() - 1;
@@ -32,8 +35,8 @@ export function buildSampleSeasons(
       section: '135',
       row: '22',
       seats: ['1', '2', '3', '4'],
-      packageCostCents: 320_000,
-      faceValueCents: null,
+      packageCostCents: 192_000,
+      faceValueCents: 8000,
       includesPreseason: true,
     },
     baseball: {
@@ -54,7 +57,7 @@ export async function createSampleSeason(session: ApiSession, season: NewSeason)
   const seasonId = await session.importSeason(season);
   const events = await session.listEvents(seasonId);
   await session.saveTickets(
-    buildSampleTickets(events, season.faceValueCents ?? 15_000, new Date()),
+    buildSampleTickets(events, season.faceValueCents ?? DEFAULT_BASE_CENTS, new Date()),
   );
   return seasonId;
 }
