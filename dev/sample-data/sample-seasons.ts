@@ -36,7 +36,7 @@ export function buildSampleSeasons(
       row: '22',
       seats: ['1', '2', '3', '4'],
       packageCostCents: 192_000,
-      faceValueCents: 8000,
+      faceValueCents: 4800,
       includesPreseason: true,
     },
     baseball: {
