@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
+import { AccessibilityInfo, type TextInput, View } from 'react-native';
 
-import { formatSeatList } from '@/domain/labels';
+import { formatCount, formatSeatList } from '@/domain/labels';
 import { MAX_SEAT_COUNT, MAX_TEXT_LENGTH } from '@/domain/limits';
 import { getParseError } from '@/domain/parse-result';
 import type { SeatDraft } from '@/domain/schedule/season-draft';
@@ -47,6 +47,7 @@ export function SeatFields({
     if (!seatList.isValid && draft.seatsText.trim() !== '') return setIsQuantityRefused(true);
     const seatCount = Math.min(Math.max(seats.length + difference, 1), MAX_SEAT_COUNT);
     playSelectionHaptic();
+    AccessibilityInfo.announceForAccessibility(formatCount(seatCount, 'seat'));
     onChange({ seatsText: formatSeatList(resizeSeatList(seats, seatCount)) });
   }
 
@@ -95,7 +96,7 @@ export function SeatFields({
             Quantity
           </AppText>
           <IconButton icon="remove" label="One seat fewer" onPress={() => changeQuantity(-1)} />
-          <AppText aria-live="polite" variant="figureSmall" className="min-w-8 text-center">
+          <AppText variant="figureSmall" className="min-w-8 text-center">
             {seats.length}
           </AppText>
           <IconButton icon="add" label="One seat more" onPress={() => changeQuantity(1)} />

@@ -37,7 +37,8 @@ export function TeamLogo({
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-full"
+      // The border separates a black circle from a dark background.
+      className="items-center justify-center overflow-hidden rounded-full border border-white/15"
       style={{
         width: size,
         height: size,

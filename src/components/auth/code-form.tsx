@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { CODE_LENGTH, normalizeCode, validateCode } from '@/domain/credentials';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { requestCode } from '@/lib/api/auth';
 import { fontFamilies } from '@/lib/theme';
 import { useApiClient, useAppActions } from '@/store/app-context';
@@ -44,6 +45,8 @@ export function CodeForm({
   const [codeError, setCodeError] = useState<string | null>(null);
   const [isResent, setIsResent] = useState(false);
 
+  useAnnouncement(isResent ? 'We sent another code.' : null);
+
   function submitCode(submittedCode: string): void {
     const error = validateCode(submittedCode);
     setCodeError(error);
@@ -74,7 +77,7 @@ export function CodeForm({
 
   return (
     <View className="gap-3">
-      <AppText color="muted" aria-live="polite">
+      <AppText color="muted">
         We sent {isResent ? 'another' : 'a'} {CODE_LENGTH}-digit code to{' '}
         <AppText variant="bodyStrong">{email}</AppText>. It works for 10 minutes.
       </AppText>

@@ -9,6 +9,7 @@ import { openSheet } from '@/components/ui/overlay-store';
 import { Sheet } from '@/components/ui/sheet';
 import { Touchable } from '@/components/ui/touchable';
 import { formatCount } from '@/domain/labels';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import type { RejectedEdit } from '@/lib/sync/operations';
 import { useAppActions } from '@/store/app-context';
@@ -51,6 +52,7 @@ export function RejectedEditsNotice({
   const { dismissRejectedEdits } = useAppActions();
   const descriptions = useMemo(() => describeRejectedEdits(rejectedEdits), [rejectedEdits]);
   const title = `${formatCount(descriptions.length, 'change')} not saved`;
+  useAnnouncement(title);
   const review = useAsyncAction(async () => {
     if (await openRejectedEditsSheet(title, descriptions))
       await dismissRejectedEdits(rejectedEdits);
@@ -59,7 +61,6 @@ export function RejectedEditsNotice({
   return (
     <Touchable
       label={`${title}. Review`}
-      aria-live="polite"
       onPress={() => review.run()}
       className="min-h-11 flex-row items-center gap-2 bg-warning/12 px-4 py-1"
     >

@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
-import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { RefreshControl, SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { EventWithTickets, SeasonData } from '@/domain/models';
 import { buildMonthListItems, type MonthListItem } from '@/domain/seasons/event-list';
@@ -15,22 +22,20 @@ import type { EventSelection } from './use-event-selection';
 
 /** The scroll offset at which the summary card's headline figure leaves the screen. */
 const COLLAPSE_OFFSET = 130;
-/** The height that is left for rows below the summary, on a tall phone. */
-const FIRST_SCREEN_HEIGHT = 400;
+/** The approximate height of the header, the summary card and the controls together. */
+const SUMMARY_HEIGHT = 480;
 /** In screen heights. The default of 21 would mount a whole baseball season. */
 const RENDER_WINDOW_SIZE = 5;
 
 const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: 24 } });
 
-/** Counts the items that fill the first screen. The section header is one of them. */
-function countInitialItems(events: readonly EventWithTickets[]): number {
-  let height = 0;
+function countRowsInHeight(events: readonly EventWithTickets[], height: number): number {
+  let remainingHeight = height;
   const lastIndex = events.findIndex((event) => {
-    height += estimateRowHeight(event);
-    return height >= FIRST_SCREEN_HEIGHT;
+    remainingHeight -= estimateRowHeight(event);
+    return remainingHeight <= 0;
   });
-  // When all rows fit, the section footer, which holds the empty state, is rendered too.
-  return (lastIndex === -1 ? events.length : lastIndex) + 2;
+  return lastIndex === -1 ? events.length : lastIndex + 1;
 }
 
 interface EventListProps {
@@ -53,14 +58,18 @@ export function EventList({
 }: EventListProps): ReactElement {
   const navigation = useNavigation();
   const colors = useThemeColors();
+  const windowHeight = useWindowDimensions().height;
   const listRef = useRef<SectionList<MonthListItem>>(null);
   const scrollOffsetRef = useRef(0);
   const summaryHeightRef = useRef(0);
   const hasEvents = seasonData.events.length > 0;
-  const sections = useMemo(
-    () => (hasEvents ? [{ data: buildMonthListItems(view.visibleEvents) }] : []),
-    [hasEvents, view.visibleEvents],
-  );
+  const items = useMemo(() => buildMonthListItems(view.visibleEvents), [view.visibleEvents]);
+  // A different list first renders one screen of rows instead of the whole render window.
+  const listKey = [view.period, ...view.filters].join();
+  const isListNew = useDeferredValue(listKey) !== listKey;
+  const data = isListNew
+    ? items.slice(0, countRowsInHeight(view.visibleEvents, windowHeight))
+    : items;
   const openEvent = useCallback(
     (eventId: string) => navigation.navigate('EventDetail', { eventId }),
     [navigation],
@@ -72,14 +81,15 @@ export function EventList({
     listRef.current
       ?.getScrollResponder()
       ?.scrollTo({ y: summaryHeightRef.current, animated: false });
-  }, [view.period, view.filters]);
+  }, [listKey]);
 
   return (
     <SectionList
       ref={listRef}
-      sections={sections}
+      sections={hasEvents ? [{ data }] : []}
       keyExtractor={({ event }) => event.id}
-      initialNumToRender={countInitialItems(view.visibleEvents)}
+      // The section's header and footer count as items.
+      initialNumToRender={countRowsInHeight(view.visibleEvents, windowHeight - SUMMARY_HEIGHT) + 2}
       windowSize={RENDER_WINDOW_SIZE}
       stickySectionHeadersEnabled
       contentContainerStyle={styles.content}

@@ -11,7 +11,6 @@ interface ChartSurfaceProps {
   name: string;
   /** The spoken summary. */
   summary: string;
-  /** 0 until `onWidthChange` has reported the layout. */
   width: number;
   height: number;
   onWidthChange: (width: number) => void;
@@ -56,11 +55,9 @@ export function ChartSurface({
         style={{ height }}
         onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width)}
       >
-        {width > 0 && (
-          <Svg width={width} height={height} style={{ pointerEvents: 'none' }}>
-            {children}
-          </Svg>
-        )}
+        <Svg width={width} height={height} style={{ pointerEvents: 'none' }}>
+          {children}
+        </Svg>
       </View>
     </GestureDetector>
   );

@@ -15,6 +15,7 @@ import { ChartSurface } from './chart-surface';
 import { CumulativeLegend } from './cumulative-legend';
 import { type AmountKey, listSeries } from './cumulative-series';
 import { CardTitle } from '../card-title';
+import { useChartWidth } from './use-chart-width';
 
 const CHART_HEIGHT = 168;
 
@@ -71,7 +72,7 @@ interface CumulativeChartProps {
 
 export function CumulativeChart({ title, points }: CumulativeChartProps): ReactElement | null {
   const colors = useThemeColors();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useChartWidth();
   const [selectedIndex, setSelectedIndex] = useState(Infinity);
   const layout = useMemo(() => layOutChart(points, width), [points, width]);
   const { plot, amountAxis, dateLabels, xCoordinates, paths } = layout;

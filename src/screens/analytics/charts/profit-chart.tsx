@@ -24,6 +24,7 @@ import { ChartGrid } from './chart-grid';
 import { ChartSurface } from './chart-surface';
 import { ProfitReadout } from './profit-readout';
 import { CardTitle } from '../card-title';
+import { useChartWidth } from './use-chart-width';
 
 const CHART_HEIGHT = 156;
 /** Keeps the cursor visible below a bar that fills the plot. */
@@ -77,7 +78,7 @@ function layOutChart(soldEvents: readonly EventAmounts[], width: number): Profit
 export function ProfitChart({ soldEvents }: { soldEvents: readonly EventAmounts[] }): ReactElement {
   const navigation = useNavigation();
   const colors = useThemeColors();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useChartWidth();
   const [requestedIndex, setRequestedIndex] = useState(Infinity);
   const layout = useMemo(() => layOutChart(soldEvents, width), [soldEvents, width]);
   const summary = useMemo(() => summarizeProfitChart(soldEvents), [soldEvents]);
