@@ -3,11 +3,12 @@ import { formatCents, formatCompactCents, formatSignedCents } from '../money';
 import { getEffectivePurchaseType, getTicketCost, getTicketProfitCents } from '../ticket-costs';
 
 /** The text of a ticket's row in Event Detail. */
-interface TicketSummary {
+export interface TicketSummary {
   /** The sold price, else the list price. */
   price: string | null;
   detail: string;
-  profit: { text: string; isLoss: boolean } | null;
+  profit: string | null;
+  isLoss: boolean;
 }
 
 function describeCost(seasonData: SeasonData, ticket: Ticket): string | null {
@@ -45,10 +46,8 @@ export function summarizeTicket(seasonData: SeasonData, ticket: Ticket): TicketS
   return {
     price: priceCents === null ? null : formatCents(priceCents),
     detail: detail.charAt(0).toUpperCase() + detail.slice(1),
-    profit:
-      profitCents === null
-        ? null
-        : { text: `${profitLabel} ${formatSignedCents(profitCents)}`, isLoss: profitCents < 0 },
+    profit: profitCents === null ? null : `${profitLabel} ${formatSignedCents(profitCents)}`,
+    isLoss: profitCents !== null && profitCents < 0,
   };
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { StatusPill } from '@/components/status-pill';
@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { STATUS_LABELS } from '@/domain/labels';
 import type { EventWithTickets, SeasonData, Ticket } from '@/domain/models';
 import { getDisplayStatus } from '@/domain/ticket-status';
-import { summarizeTicket } from '@/domain/tickets/ticket-summary';
+import { summarizeTicket, type TicketSummary } from '@/domain/tickets/ticket-summary';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useIsFirstRender } from '@/hooks/use-is-first-render';
 import { mergeClassNames } from '@/lib/class-names';
@@ -36,16 +36,20 @@ function SeatTile({ seat, isDeleted }: { seat: string; isDeleted?: boolean }): R
   );
 }
 
-interface TicketRowProps {
-  seasonData: SeasonData;
+interface TicketRowProps extends TicketSummary {
   ticket: Ticket;
 }
 
-function TicketRow({ seasonData, ticket }: TicketRowProps): ReactElement {
+const TicketRow = memo(function TicketRow({
+  ticket,
+  price,
+  detail,
+  profit,
+  isLoss,
+}: TicketRowProps): ReactElement {
   const navigation = useNavigation();
   const status = getDisplayStatus(ticket);
-  const { price, detail, profit } = summarizeTicket(seasonData, ticket);
-  const label = [`Seat ${ticket.seat}`, STATUS_LABELS[status], price, detail, profit?.text];
+  const label = [`Seat ${ticket.seat}`, STATUS_LABELS[status], price, detail, profit];
   const { width, fontScale } = useWindowDimensions();
   const hasPriceColumn = width / fontScale >= MIN_WIDTH_FOR_PRICE_COLUMN;
   const priceText = price !== null && (
@@ -73,9 +77,9 @@ function TicketRow({ seasonData, ticket }: TicketRowProps): ReactElement {
             {detail}
           </AppText>
         )}
-        {profit && (
-          <AppText variant="secondaryStrong" color={profit.isLoss ? 'error' : 'success'}>
-            {profit.text}
+        {profit !== null && (
+          <AppText variant="secondaryStrong" color={isLoss ? 'error' : 'success'}>
+            {profit}
           </AppText>
         )}
       </View>
@@ -83,7 +87,7 @@ function TicketRow({ seasonData, ticket }: TicketRowProps): ReactElement {
       <Icon name="chevron-forward" size={18} color="muted" />
     </Touchable>
   );
-}
+});
 
 function DeletedSeatRow({ eventId, seat }: { eventId: string; seat: string }): ReactElement {
   const { createTicket } = useAppActions();
@@ -126,7 +130,7 @@ export function SeatRows({ seasonData, event }: SeatRowsProps): ReactElement[] {
       <View key={seat}>
         {index > 0 && <Divider />}
         {ticket ? (
-          <TicketRow seasonData={seasonData} ticket={ticket} />
+          <TicketRow ticket={ticket} {...summarizeTicket(seasonData, ticket)} />
         ) : (
           <DeletedSeatRow eventId={event.id} seat={seat} />
         )}
