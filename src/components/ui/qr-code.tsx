@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { encode } from 'uqr';
+import { toQR } from 'toqr';
 
 interface QrCodeProps {
   value: string;
@@ -10,12 +10,13 @@ interface QrCodeProps {
 
 /** Draws the modules only. The parent supplies the light background and the quiet zone. */
 export function QrCode({ value, size, color }: QrCodeProps): ReactElement {
-  const { data: modules } = encode(value, { ecc: 'M', border: 0 });
-  const path = modules
-    .flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')))
-    .join('');
+  const modules = toQR(value);
+  const sideLength = Math.sqrt(modules.length);
+  const path = Array.from(modules, (isDark, index) =>
+    isDark ? `M${index % sideLength} ${Math.floor(index / sideLength)}h1v1h-1z` : '',
+  ).join('');
   return (
-    <Svg width={size} height={size} viewBox={`0 0 ${modules.length} ${modules.length}`}>
+    <Svg width={size} height={size} viewBox={`0 0 ${sideLength} ${sideLength}`}>
       <Path d={path} fill={color} />
     </Svg>
   );

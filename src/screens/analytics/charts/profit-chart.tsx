@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { millisecondsInDay } from 'date-fns/constants';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Line, Path } from 'react-native-svg';
@@ -27,6 +27,7 @@ import { CardTitle } from '../card-title';
 import { useChartWidth } from './use-chart-width';
 
 const CHART_HEIGHT = 156;
+const MIN_DAYS_TO_SHOW_YEAR = 330;
 /** Keeps the cursor visible below a bar that fills the plot. */
 const CURSOR_OVERHANG = 6;
 
@@ -61,7 +62,8 @@ function layOutChart(soldEvents: readonly EventAmounts[], width: number): Profit
 
   const outerBars = bars.filter((_, index) => index === 0 || index === bars.length - 1);
   const startTimes = outerBars.map(({ startMs }) => startMs);
-  const spansYears = differenceInMonths(Math.max(...startTimes), Math.min(...startTimes)) >= 11;
+  const spansYears =
+    Math.max(...startTimes) - Math.min(...startTimes) >= MIN_DAYS_TO_SHOW_YEAR * millisecondsInDay;
   const formatDate = spansYears ? formatFullDate : formatMonthDay;
 
   return {
