@@ -17,7 +17,7 @@ module.exports = defineConfig([
   globalIgnores(['build', 'server', '**/.expo', 'src/lib/api/schema.d.ts']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'no-empty': 'error',
       // Playwright requires a fixture's first parameter to be an object pattern.

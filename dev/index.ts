@@ -1,8 +1,9 @@
-import { App } from '@/app';
-import type { PlatformAdapters } from '@/lib/platform/platform-adapters';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
+
+import { App } from '@/app';
+import type { PlatformAdapters } from '@/lib/platform/platform-adapters';
 
 import { createBrowserAdapters } from './adapters/browser-adapters';
 

@@ -1,6 +1,6 @@
-import type { PushPermission } from '@/lib/platform/push-gateway';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
+import type { PushPermission } from '@/lib/platform/push-gateway';
 
 import type { Credentials } from './sample-data/api-session';
 

@@ -1,3 +1,6 @@
+import { randomUUID } from 'expo-crypto';
+import * as indexedDb from 'idb-keyval';
+
 import type {
   DeviceEvents,
   KeyValueStorage,
@@ -5,8 +8,6 @@ import type {
   TokenStorage,
 } from '@/lib/platform/platform-adapters';
 import type { PushPermission } from '@/lib/platform/push-gateway';
-import { randomUUID } from 'expo-crypto';
-import * as indexedDb from 'idb-keyval';
 
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserFileExporter, browserFilePicker } from './browser-files';

@@ -1,9 +1,10 @@
-import { formatFullDate, formatTime } from '@/domain/date-format';
-import type { DateTimePickerProps } from '@/lib/platform/platform-adapters';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import type { ReactElement } from 'react';
+
+import { formatFullDate, formatTime } from '@/domain/date-format';
+import type { DateTimePickerProps } from '@/lib/platform/platform-adapters';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 

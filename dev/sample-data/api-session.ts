@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { EventWithTickets, ShareLink, Ticket } from '@/domain/models';
 import type { components } from '@/lib/api/schema';
+import { pickGroupFields, TICKET_GROUPS } from '@/lib/sync/field-groups';
 
 import type { Backend } from '../backend/backend';
 
@@ -14,41 +15,14 @@ export interface Credentials {
 
 export const MAX_BATCH_SIZE = 500;
 
-function buildTicketEdit(
-  ticket: Ticket,
-  updatedAt: string,
-): Schemas['TicketEdit'] & { id: string } {
-  const {
-    status,
-    listPriceCents,
-    soldPriceCents,
-    feesCents,
-    platform,
-    saleDate,
-    isAttendancePlanned,
-    attended,
-  } = ticket;
+function buildTicketEdit(ticket: Ticket, updatedAt: string): object {
+  const groups = Object.fromEntries(
+    TICKET_GROUPS.map((group) => [group.name, { ...pickGroupFields(group, ticket), updatedAt }]),
+  );
   return {
     id: ticket.id,
-    faceValue: { updatedAt, faceValueCents: ticket.faceValueCents },
-    statusDetails: {
-      updatedAt,
-      expectedStatus: 'sold',
-      status,
-      listPriceCents,
-      soldPriceCents,
-      feesCents,
-      platform,
-      saleDate,
-      isAttendancePlanned,
-      attended,
-    },
-    payout: { updatedAt, isPayoutReceived: ticket.isPayoutReceived },
-    recipientDetails: {
-      updatedAt,
-      recipientName: ticket.recipientName,
-      buyerNote: ticket.buyerNote,
-    },
+    ...groups,
+    statusDetails: { ...groups.statusDetails, expectedStatus: 'sold' },
   };
 }
 

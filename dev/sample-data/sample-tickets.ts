@@ -1,3 +1,7 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { min } from 'date-fns/min';
+
 import { formatIsoDate } from '@/domain/date-format';
 import { getEventStart, isEventUpcoming } from '@/domain/event-time';
 import type { EventWithTickets, Ticket } from '@/domain/models';
@@ -9,9 +13,6 @@ import {
   markSold,
   markUnused,
 } from '@/domain/ticket-status';
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { min } from 'date-fns/min';
 
 const PLATFORMS = ['StubHub', 'SeatGeek', 'StubHub', 'Ticketmaster', 'TickPick'];
 const PRICE_FACTORS = [1.9, 1.25, 2.6, 0.8, 1.5, 1.05, 3.1, 1.4, 0.65, 2.1, 1.7];

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { League } from '@/domain/models';
 import Papa from 'papaparse';
+
+import type { League } from '@/domain/models';
 
 export interface CatalogTeam {
   /** League and source id, such as `MLB-10`. */

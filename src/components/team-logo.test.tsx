@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { buildTeam } from '../../test/fixtures';
 import { TeamLogo } from './team-logo';
+import { buildTeam } from '../../test/fixtures';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const teamWithLogo = buildTeam({ logoUrl: 'https://example.com/logo.png' });

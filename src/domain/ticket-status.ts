@@ -11,6 +11,18 @@ export interface Sale {
   isPayoutReceived: boolean;
 }
 
+/** The fields whose valid values depend on `status`, so they are saved and merged as one. */
+export const STATUS_FIELDS: readonly (keyof Ticket)[] = [
+  'status',
+  'listPriceCents',
+  'soldPriceCents',
+  'feesCents',
+  'platform',
+  'saleDate',
+  'isAttendancePlanned',
+  'attended',
+];
+
 export function getDisplayStatus(ticket: Ticket): DisplayStatus {
   if (ticket.status !== 'held') return ticket.status;
   if (ticket.attended) return 'attended';

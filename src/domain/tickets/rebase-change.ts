@@ -1,17 +1,6 @@
 import type { Change } from '../change-set';
 import type { Ticket } from '../models';
-
-/** The fields whose valid values depend on `status`, so that they cannot be merged across statuses. */
-const STATUS_FIELDS: readonly (keyof Ticket)[] = [
-  'status',
-  'listPriceCents',
-  'soldPriceCents',
-  'feesCents',
-  'platform',
-  'saleDate',
-  'isAttendancePlanned',
-  'attended',
-];
+import { STATUS_FIELDS } from '../ticket-status';
 
 function pickFields(ticket: Ticket, fields: readonly (keyof Ticket)[]): Partial<Ticket> {
   return Object.fromEntries(fields.map((field) => [field, ticket[field]]));

@@ -1,5 +1,6 @@
 import type { Change } from '@/domain/change-set';
 import type { EventRecord, Profile, Season, Ticket } from '@/domain/models';
+import { STATUS_FIELDS } from '@/domain/ticket-status';
 import type { components } from '@/lib/api/schema';
 
 export type FieldGroupName = components['schemas']['FieldGroup'];
@@ -19,20 +20,7 @@ export const INITIAL_UPDATED_AT = '1970-01-01T00:00:00Z';
 
 export const TICKET_GROUPS: readonly FieldGroup<Ticket>[] = [
   { name: 'faceValue', updatedAtField: 'faceValueUpdatedAt', fields: ['faceValueCents'] },
-  {
-    name: 'statusDetails',
-    updatedAtField: 'statusDetailsUpdatedAt',
-    fields: [
-      'status',
-      'listPriceCents',
-      'soldPriceCents',
-      'feesCents',
-      'platform',
-      'saleDate',
-      'isAttendancePlanned',
-      'attended',
-    ],
-  },
+  { name: 'statusDetails', updatedAtField: 'statusDetailsUpdatedAt', fields: STATUS_FIELDS },
   { name: 'payout', updatedAtField: 'payoutUpdatedAt', fields: ['isPayoutReceived'] },
   {
     name: 'recipientDetails',
