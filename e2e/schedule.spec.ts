@@ -147,7 +147,7 @@ test('a manual game is edited and deleted from its game screen', async ({ openAp
   await openEditor();
   await page.getByLabel('Start time').fill('13:15');
   await getControl(page, 'Save').click();
-  await expect(page.getByText(/1:15 PM/).filter({ visible: true })).toBeVisible();
+  await expect(page.getByText('1:15 PM · Buffalo Stadium')).toBeVisible();
 
   await openEditor();
   await getControl(page, 'Delete game').click();
